@@ -1,0 +1,3 @@
+export { analyseClip } from './analyseClip';
+export { matchClips } from './matchClips';
+export type { ClipSound, OnsetCurve, SyncResult } from './types';
