@@ -1,4 +1,5 @@
 import type { Rect } from './geometry';
+import type { Pane } from './session';
 
 export interface TrackFrame {
   tMs: number;
@@ -13,4 +14,17 @@ export interface TrackFrame {
 export interface TrackSeed {
   tMs: number;
   box: Rect;
+}
+
+export type TrackStatus = 'idle' | 'tracking' | 'lost' | 'done';
+
+/** One drawn or proposed box. It is followed from `startMs` until its pane's next target starts. */
+export interface TrackTarget {
+  id: string;
+  sessionId: string;
+  pane: Pane;
+  initialBox: Rect;
+  startMs: number;
+  status: TrackStatus;
+  createdAt: number;
 }

@@ -1,0 +1,36 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { fonts } from '../constants/theme';
+import { NewerDatabaseError } from '../services/database/connection';
+import { claimStorage, restart } from '../services/instance';
+import { startEntitlement } from '../stores/entitlement';
+import { loadSessions } from '../stores/sessions';
+import { loadSettings } from '../stores/settings';
+
+export type StartupState = 'loading' | 'ready' | 'otherTab' | 'newerData' | 'unreadable';
+
+async function loadStoredData(): Promise<StartupState> {
+  await loadSettings();
+  if (!(await claimStorage())) return 'otherTab';
+  try {
+    await loadSessions();
+    await startEntitlement();
+    return 'ready';
+  } catch (error) {
+    return error instanceof NewerDatabaseError ? 'newerData' : 'unreadable';
+  }
+}
+
+export function useStartup(): { state: StartupState; retry(): void } {
+  const [state, setState] = useState<StartupState>('loading');
+  const [fontsLoaded, fontError] = useFonts({
+    [fonts.regular]: Inter_400Regular,
+    [fonts.semibold]: Inter_600SemiBold,
+    [fonts.bold]: Inter_700Bold,
+  });
+  useEffect(() => void loadStoredData().then(setState), []);
+  return { state: fontsLoaded || fontError ? state : 'loading', retry: restart };
+}

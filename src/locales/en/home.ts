@@ -1,0 +1,17 @@
+export const home = {
+  title: 'Dance',
+  compare: 'Compare',
+  compareHint: 'Your take beside the reference, on the same beat',
+  learn: 'Learn',
+  learnHint: 'Loop it, slow it down, dance along',
+  settings: 'Settings',
+  recent: 'Recent',
+  empty: 'No sessions yet — start Compare or Learn.',
+  untitled: 'Practice, {{day}}',
+  today: 'Today, {{time}}',
+  rename: 'Rename session',
+  deleteNamed: 'Delete {{title}}',
+  deleteTitle: 'Delete this session?',
+  deleteBody: '“{{title}}” will be removed. Your videos stay where they are.',
+  tip: 'Swipe a session left to delete it, or hold it to rename it.',
+};

@@ -1,0 +1,15 @@
+export const player = {
+  play: 'Play',
+  pause: 'Pause',
+  position: 'Position',
+  speed: 'Speed',
+  hideControls: 'Hide controls',
+  showControls: 'Show controls',
+  zoom: 'Zoom of {{pane}}',
+  smartCrop: 'Smart crop {{pane}}',
+  wholeFrame: 'Whole frame {{pane}}',
+  zoomLimit: 'Pro zooms to {{zoom}}×',
+  markIn: 'In',
+  markOut: 'Out',
+  loop: 'Loop',
+};

@@ -1,0 +1,21 @@
+export const sync = {
+  action: 'Sync',
+  listening: 'Listening to both videos…',
+  searching: 'Searching whole videos… {{percent}}%',
+  sure: {
+    strong: 'In step: a very clear match',
+    good: 'In step: a good match',
+    fair: 'A likely match — check it by eye',
+  },
+  noMatch: "Couldn't find a clear match — nudge manually",
+  repeats: 'The music fits in {{total}} places. Watch each one.',
+  candidate: 'Place {{index}} of {{total}}',
+  previous: 'Previous place',
+  next: 'Next place',
+  failed: 'The sound couldn’t be read — nudge manually',
+  noAudio: 'Video {{pane}} has no sound, so Sync can’t listen to it. Line it up with the nudges.',
+  drag: 'Drag B’s row to line up the beats',
+  strip: 'Beats of A and B',
+  wide: 'Search whole videos',
+  undo: 'Undo',
+};

@@ -1,0 +1,12 @@
+export { common } from './common';
+export { compare } from './compare';
+export { guide } from './guide';
+export { home } from './home';
+export { learn } from './learn';
+export { media } from './media';
+export { player } from './player';
+export { pro } from './pro';
+export { settings } from './settings';
+export { setup } from './setup';
+export { sync } from './sync';
+export { tracking } from './tracking';

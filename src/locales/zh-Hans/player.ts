@@ -1,0 +1,17 @@
+import type { player as english } from '../en/player';
+
+export const player: typeof english = {
+  play: '播放',
+  pause: '暂停',
+  position: '进度',
+  speed: '速度',
+  hideControls: '隐藏控件',
+  showControls: '显示控件',
+  zoom: '{{pane}} 的缩放',
+  smartCrop: '智能裁剪 {{pane}}',
+  wholeFrame: '完整画面 {{pane}}',
+  zoomLimit: 'Pro 可放大到 {{zoom}}×',
+  markIn: '起点',
+  markOut: '终点',
+  loop: '循环',
+};

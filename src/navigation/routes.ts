@@ -1,0 +1,21 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type Routes = {
+  Home: undefined;
+  CompareSetup: undefined;
+  ComparePlayer: { sessionId: string };
+  LearnSetup: undefined;
+  LearnPlayer: { sessionId: string };
+  Paywall: { feature?: 'ghost' | 'autoZoom' | 'zoom' | 'targets' } | undefined;
+  Settings: undefined;
+  Guide: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it types useNavigation
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,77 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SmartCrop } from '../../types/framing';
+import type { PickedVideo, VideoRef } from '../../types/media';
+import { getDatabase, transact } from './connection';
+
+/** Picking a video again keeps its smart crop, unless it has been edited since. */
+export async function putVideo(
+  database: SQLiteDatabase,
+  { ref, thumbnail }: PickedVideo,
+): Promise<void> {
+  await database.runAsync(
+    `INSERT INTO videos (asset_id, uri, duration_ms, width, height, fps, has_audio, thumbnail)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (asset_id) DO UPDATE SET
+       smart_crop = CASE WHEN (duration_ms, width, height) =
+         (excluded.duration_ms, excluded.width, excluded.height) THEN smart_crop END,
+       uri = excluded.uri, duration_ms = excluded.duration_ms, width = excluded.width,
+       height = excluded.height, fps = excluded.fps, has_audio = excluded.has_audio,
+       thumbnail = excluded.thumbnail`,
+    [
+      ref.assetId,
+      ref.uri,
+      ref.durationMs,
+      ref.width,
+      ref.height,
+      ref.fps,
+      +ref.hasAudio,
+      thumbnail,
+    ],
+  );
+}
+
+export async function readVideos(): Promise<Map<string, VideoRef>> {
+  const database = await getDatabase();
+  const rows = await database.getAllAsync<Omit<VideoRef, 'hasAudio'> & { hasAudio: number }>(
+    `SELECT asset_id AS assetId, uri, duration_ms AS durationMs, width, height, fps,
+       has_audio AS hasAudio FROM videos`,
+  );
+  return new Map(rows.map(row => [row.assetId, { ...row, hasAudio: row.hasAudio === 1 }]));
+}
+
+async function readColumn(
+  column: 'thumbnail' | 'smart_crop',
+  assetId: string,
+): Promise<string | null> {
+  const database = await getDatabase();
+  const row = await database.getFirstAsync<{ value: string | null }>(
+    `SELECT ${column} AS value FROM videos WHERE asset_id = ?`,
+    [assetId],
+  );
+  return row?.value ?? null;
+}
+
+export function readThumbnail(assetId: string): Promise<string | null> {
+  return readColumn('thumbnail', assetId);
+}
+
+export async function readSmartCrop(assetId: string): Promise<SmartCrop | null> {
+  const json = await readColumn('smart_crop', assetId);
+  return json === null ? null : (JSON.parse(json) as SmartCrop);
+}
+
+export function writeSmartCrop(assetId: string, crop: SmartCrop): Promise<void> {
+  return transact(database =>
+    database.runAsync('UPDATE videos SET smart_crop = ? WHERE asset_id = ?', [
+      JSON.stringify(crop),
+      assetId,
+    ]),
+  );
+}
+
+export async function deleteUnusedVideos(database: SQLiteDatabase): Promise<void> {
+  await database.runAsync(
+    `DELETE FROM videos WHERE asset_id NOT IN
+       (SELECT video_a FROM sessions UNION SELECT video_b FROM sessions WHERE video_b NOT NULL)`,
+  );
+}
