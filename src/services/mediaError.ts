@@ -27,3 +27,8 @@ export class MediaError extends Error {
 export function toMediaError(error: unknown): MediaError {
   return error instanceof MediaError ? error : new MediaError('decodeFailed', String(error));
 }
+
+/** For `.catch`, where every failure must reach the caller as a `MediaError`. */
+export function throwMediaError(error: unknown): never {
+  throw toMediaError(error);
+}

@@ -14,3 +14,6 @@ export function sampleRange(startMs: number, endMs: number): SampleRange {
   const [first, end] = [startMs, endMs].map(ms => Math.round((ms * SYNC_SAMPLE_RATE) / 1000));
   return { first, count: Math.max(0, end - first) };
 }
+
+/** Audio codecs and the low-pass filter need some sound beyond the samples that count. */
+export const AUDIO_MARGIN_MS = 250;

@@ -1,0 +1,85 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Asset, getPermissionsAsync, MediaSubtype } from 'expo-media-library';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { excludeFromBackup } from '../backup';
+import { MediaError } from '../mediaError';
+import { examine } from './examine';
+import type { VideoSource } from './types';
+
+const IN_PHOTOS = 'ph://';
+/** Followed by a file's name, since the path of the app's folder changes with updates. */
+const COPIED = 'copy:';
+/** With less free space than this, a failed pick is put down to the picker's own copy. */
+const LOW_SPACE_BYTES = 500e6;
+
+/** Photos exports a slow-motion video anew for every request, so each is asked for once a run. */
+const slowMotionExports = new Map<string, string>();
+
+const copiesFolder = () => new Directory(Paths.document, 'videos');
+
+async function locateInPhotos(id: string): Promise<string> {
+  // Without access, every video would look deleted.
+  if (!(await getPermissionsAsync()).granted) throw new MediaError('denied');
+  const asset = new Asset(id);
+  const subtypes = await asset.getMediaSubtypes().catch(() => {
+    throw new MediaError('missing');
+  });
+  const exported = slowMotionExports.get(id);
+  if (exported && new File(exported).exists) return exported;
+  const address = await asset.getUri().catch(async error => {
+    throw (await asset.getIsInCloud()) ? new MediaError('inCloud') : error;
+  });
+  if (subtypes.includes(MediaSubtype.HIGH_FRAME_RATE)) slowMotionExports.set(id, address);
+  return address;
+}
+
+/** For a video outside a limited selection, which the app cannot open again by its id. */
+async function adoptCopy(file: File, fileName?: string) {
+  const name = `${randomUUID()}${file.extension}`;
+  const picked = await examine(file.uri, `${COPIED}${name}`, fileName);
+  const folder = copiesFolder();
+  await excludeFromBackup(folder.uri);
+  await new File(file.uri).move(new File(folder, name));
+  return picked;
+}
+
+export const iosPhotos: VideoSource = {
+  async pick() {
+    const { assets, didCancel, errorCode } = await launchImageLibrary({
+      mediaType: 'video',
+      includeExtra: true,
+      assetRepresentationMode: 'current',
+    });
+    if (didCancel) return null;
+    if (errorCode === 'permission') throw new MediaError('denied');
+    const { uri, id, fileName } = assets?.[0] ?? {};
+    const temporary = uri ? new File(uri) : null;
+    if (!temporary?.exists || !fileName) {
+      // The picker gives no reason. It fails when it cannot download a video, or cannot copy it.
+      throw new MediaError(Paths.availableDiskSpace < LOW_SPACE_BYTES ? 'storageFull' : 'inCloud');
+    }
+    try {
+      if (!id) return await adoptCopy(temporary, fileName);
+      const photosId = `${IN_PHOTOS}${id}`;
+      return await examine(await locateInPhotos(photosId), photosId, fileName);
+    } finally {
+      if (temporary.exists) temporary.delete();
+    }
+  },
+
+  async locate({ uri }) {
+    if (uri.startsWith(IN_PHOTOS)) return locateInPhotos(uri);
+    const copy = new File(copiesFolder(), uri.slice(COPIED.length));
+    if (!copy.exists) throw new MediaError('missing');
+    return copy.uri;
+  },
+
+  async dropUnused(inUse) {
+    const folder = copiesFolder();
+    if (!folder.exists) return;
+    for (const copy of folder.list()) {
+      if (!inUse.includes(`${COPIED}${copy.name}`)) copy.delete();
+    }
+  },
+};
