@@ -6,4 +6,6 @@ export interface SmartCrop {
   picture: Rect;
   /** Everything that the dancers do, with a margin. */
   action: Rect;
+  /** The clip without the walks to and from the phone. Absent when it has neither. */
+  dancing?: { startMs: number; endMs: number };
 }

@@ -1,0 +1,239 @@
+import { quantile, SPARSE_STEP, type Grey } from './grey';
+
+/**
+ * How the scenery moves from one image to another. The pixel that is (x, y) from the centre moves
+ * by (dx + zoom·x − turn·y, dy + turn·x + zoom·y), and its brightness is multiplied by `gain`.
+ */
+export interface CameraMotion {
+  dx: number;
+  dy: number;
+  zoom: number;
+  turn: number;
+  gain: number;
+}
+
+/** A pixel on an edge: its place, its brightness and its gradient per pixel. */
+export interface Landmark {
+  index: number;
+  x: number;
+  y: number;
+  level: number;
+  gx: number;
+  gy: number;
+}
+
+const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1 };
+
+/** One landmark a tile spreads them evenly, so that a dancer's many edges cannot outvote the room. */
+const TILES = 220;
+const MIN_GRADIENT = 6;
+const MIN_LANDMARKS = 12;
+const NOISE_LEVELS = 4;
+/** Shares of unchanged landmarks: enough to call the camera still, and enough to skip the fit. */
+const STILL_SHARE = 0.6;
+const SURELY_STILL_SHARE = 0.75;
+/** A landmark that is further off than this, in grey levels, counts as simply wrong. */
+const MISMATCH_LEVELS = 20;
+const SEARCH_RADIUS = 6;
+const SEARCH_LANDMARKS = 60;
+/** How far a landmark may be from its place and still pull, in pixels, in each round of the fit. */
+const FIT_REACHES = [1.5, 1, 0.6, 0.4, 0.3];
+/** A fit has settled when a round moves the picture by less than this many pixels. */
+const SETTLED = 0.03;
+/** Holds a parameter that the scene leaves open, such as a slide along stripes. */
+const DAMPING = 0.5;
+
+export function findLandmarks({ w, h, data }: Grey): Landmark[] {
+  const tile = Math.max(4, Math.round(Math.sqrt((w * h) / TILES)));
+  const landmarks: Landmark[] = [];
+  for (let top = 2; top + tile < h - 1; top += tile) {
+    for (let left = 2; left + tile < w - 1; left += tile) {
+      let best = MIN_GRADIENT;
+      let index = -1;
+      // A tile's two diagonals meet any edge that crosses it.
+      for (let k = 0; k < tile; k++) {
+        const i = (top + k) * w + left + (k & 1 ? k : tile - 1 - k);
+        const gx = data[i + 1] - data[i - 1];
+        const gy = data[i + w] - data[i - w];
+        const steepness = (gx < 0 ? -gx : gx) + (gy < 0 ? -gy : gy);
+        if (steepness > best) {
+          best = steepness;
+          index = i;
+        }
+      }
+      if (index < 0) continue;
+      landmarks.push({
+        index,
+        x: (index % w) - w / 2,
+        y: Math.floor(index / w) - h / 2,
+        level: data[index],
+        gx: (data[index + 1] - data[index - 1]) / 2,
+        gy: (data[index + w] - data[index - w]) / 2,
+      });
+    }
+  }
+  return landmarks;
+}
+
+/** The most that the motion moves any pixel, near enough. */
+export function travelOf(motion: CameraMotion, { w, h }: Grey): number {
+  const radius = Math.hypot(w, h) / 2;
+  return Math.hypot(motion.dx, motion.dy) + Math.hypot(motion.zoom, motion.turn) * radius;
+}
+
+function gainBetween(from: Grey, to: Grey): number {
+  const ratios: number[] = [];
+  const step = 3 * SPARSE_STEP;
+  for (let i = 0; i < from.data.length; i += step) ratios.push(to.data[i] / (from.data[i] || 1));
+  return quantile(ratios, 0.5) || 1;
+}
+
+function stillShare(landmarks: Landmark[], { data }: Grey, gain: number): number {
+  let still = 0;
+  for (const { index, level } of landmarks) {
+    const error = data[index] - gain * level;
+    if (error < NOISE_LEVELS && error > -NOISE_LEVELS) still++;
+  }
+  return still / landmarks.length;
+}
+
+/** The change of exposure alone, or null unless most landmarks have stayed where they were. */
+export function stillCamera(from: Grey, landmarks: Landmark[], to: Grey): CameraMotion | null {
+  const gain = gainBetween(from, to);
+  return stillShare(landmarks, to, gain) > STILL_SHARE ? { ...NO_MOTION, gain } : null;
+}
+
+/** The whole-pixel shift that fits best. Near ones are tried first, and win a tie. */
+function searchShift(landmarks: Landmark[], { w, data }: Grey, gain: number): CameraMotion {
+  const step = Math.ceil(landmarks.length / SEARCH_LANDMARKS);
+  const sample = landmarks.filter((_, i) => i % step === 0);
+  const indices = sample.map(landmark => landmark.index);
+  const levels = sample.map(landmark => Math.round(landmark.level * gain));
+  const count = sample.length;
+  const last = data.length - 1;
+  const best = { ...NO_MOTION, gain };
+  let lowest = Infinity;
+  for (const { dx, dy, distance } of SHIFTS) {
+    const offset = dy * w + dx;
+    let cost = (distance * count) / 8;
+    for (let k = 0; k < count && cost < lowest; k++) {
+      const i = indices[k] + offset;
+      const error = i < 0 || i > last ? MISMATCH_LEVELS : data[i] - levels[k];
+      const size = error < 0 ? -error : error;
+      cost += size < MISMATCH_LEVELS ? size : MISMATCH_LEVELS;
+    }
+    if (cost < lowest) {
+      lowest = cost;
+      best.dx = dx;
+      best.dy = dy;
+    }
+  }
+  return best;
+}
+
+const SPAN = 2 * SEARCH_RADIUS + 1;
+/** Every other shift of a disc, as on a chessboard: the fit makes up the last pixel. */
+const SHIFTS = Array.from({ length: SPAN * SPAN }, (_, i) => {
+  const dx = (i % SPAN) - SEARCH_RADIUS;
+  const dy = Math.floor(i / SPAN) - SEARCH_RADIUS;
+  return { dx, dy, distance: Math.hypot(dx, dy) };
+})
+  .filter(({ dx, dy, distance }) => distance <= SEARCH_RADIUS && (dx + dy) % 2 === 0)
+  .sort((a, b) => a.distance - b.distance);
+
+/** Solves a positive definite system, given as rows that end in their right-hand sides. */
+function solve(rows: number[][]): number[] {
+  rows.forEach((pivot, i) => {
+    for (const row of rows) {
+      if (row === pivot) continue;
+      const factor = row[i] / pivot[i];
+      for (let k = i; k < row.length; k++) row[k] -= factor * pivot[k];
+    }
+  });
+  return rows.map((row, i) => row[rows.length] / row[i]);
+}
+
+/** One Gauss–Newton step, in which a landmark's pull fades as it strays beyond `reach` pixels. */
+function fitStep(landmarks: Landmark[], to: Grey, motion: CameraMotion, reach: number): number[] {
+  const { w, h, data } = to;
+  const { zoom, turn, gain } = motion;
+  const [originX, originY, scale] = [w / 2 + motion.dx, h / 2 + motion.dy, 1 + zoom];
+  const fade = 1 / (reach * reach);
+  // Sums over the derivatives by dx (x), dy (y), zoom (z) and turn (t), and the error (e).
+  let [xx, xy, xz, xt, yy, yz, yt, zz, zt, tt] = [0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
+  let [xe, ye, ze, te] = [0, 0, 0, 0];
+  for (let k = 0; k < landmarks.length; k++) {
+    const { x, y, level, gx, gy } = landmarks[k];
+    const u = originX + scale * x - turn * y;
+    const v = originY + turn * x + scale * y;
+    if (u < 0 || v < 0 || u >= w - 1 || v >= h - 1) continue;
+    const error = level - levelAt(data, w, u, v) / gain;
+    const steepness = gx * gx + gy * gy + NOISE_LEVELS * NOISE_LEVELS;
+    const stray = 1 + (error * error * fade) / steepness;
+    const weight = 1 / (steepness * stray * stray);
+    const gz = gx * x + gy * y;
+    const gt = gy * x - gx * y;
+    const wx = weight * gx;
+    const wy = weight * gy;
+    const wz = weight * gz;
+    const wt = weight * gt;
+    xx += wx * gx;
+    xy += wx * gy;
+    xz += wx * gz;
+    xt += wx * gt;
+    yy += wy * gy;
+    yz += wy * gz;
+    yt += wy * gt;
+    zz += wz * gz;
+    zt += wz * gt;
+    tt += wt * gt;
+    xe += wx * error;
+    ye += wy * error;
+    ze += wz * error;
+    te += wt * error;
+  }
+  const atEdge = (DAMPING * (w * w + h * h)) / 4;
+  return solve([
+    [xx + DAMPING, xy, xz, xt, xe],
+    [xy, yy + DAMPING, yz, yt, ye],
+    [xz, yz, zz + atEdge, zt, ze],
+    [xt, yt, zt, tt + atEdge, te],
+  ]);
+}
+
+/** Bilinear. The point must lie before the last row and column. */
+export function levelAt(data: Uint8Array, w: number, x: number, y: number): number {
+  const column = x | 0;
+  const row = y | 0;
+  const i = row * w + column;
+  const across = x - column;
+  const above = data[i] + across * (data[i + 1] - data[i]);
+  const below = data[i + w] + across * (data[i + w + 1] - data[i + w]);
+  return above + (y - row) * (below - above);
+}
+
+/**
+ * Fits the camera's motion to the landmarks of `from`. It starts from `guess`, or else searches
+ * shifts of a few pixels. A scene with too few edges to tell counts as still.
+ */
+export function estimateCameraMotion(
+  from: Grey,
+  landmarks: Landmark[],
+  to: Grey,
+  guess?: CameraMotion,
+): CameraMotion {
+  const gain = gainBetween(from, to);
+  if (landmarks.length < MIN_LANDMARKS || stillShare(landmarks, to, gain) > SURELY_STILL_SHARE) {
+    return { ...NO_MOTION, gain };
+  }
+  const motion = guess ? { ...guess, gain } : searchShift(landmarks, to, gain);
+  for (const reach of FIT_REACHES) {
+    const [dx, dy, zoom, turn] = fitStep(landmarks, to, motion, reach);
+    motion.dx += dx;
+    motion.dy += dy;
+    motion.zoom += zoom;
+    motion.turn += turn;
+    if (travelOf({ dx, dy, zoom, turn, gain }, to) < SETTLED) break;
+  }
+  return motion;
+}
