@@ -52,6 +52,8 @@ export function createDriver(player: VideoPlayer): Driver {
 
     setAudible(audible) {
       player.muted = !audible;
+      // Chromium's pitch correction jumps the clock by 25 ms when a trimmed rate returns to 1.
+      player.preservesPitch = audible;
     },
 
     // Browsers have no scrubbing mode.

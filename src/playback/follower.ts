@@ -1,3 +1,4 @@
+import { clamp } from '../analysis/geometry';
 import type { VideoInfo } from '../types/media';
 import type { Deck } from './deck';
 import { withinClip } from './frameIndex';
@@ -10,6 +11,9 @@ const DEAD_BAND_MS = 2;
 const MAX_TRIMMED_GAP_MS = 250;
 /** A rate takes about this long to act. Correcting faster than that would overshoot. */
 const RATE_LAG_MS = 100;
+/** Preserving pitch makes a clock wobble by this much wall time. Chasing that fast would add to it. */
+const WOBBLE_MS = 7;
+const CLOSE_WOBBLE_IN_MS = 600;
 /** Room for a seek to take longer than the one before. */
 const SEEK_MARGIN_MS = 60;
 
@@ -52,6 +56,8 @@ export function follow(deck: Deck, clip: VideoInfo, wantedMs: number, speed: num
 
 function trimFor(gapMs: number, speed: number, pollMs: number): number {
   if (Math.abs(gapMs) <= DEAD_BAND_MS) return 0;
-  const closeInMs = pollMs + RATE_LAG_MS;
-  return Math.max(-MAX_TRIM, Math.min(MAX_TRIM, gapMs / speed / closeInMs));
+  const wallMs = gapMs / speed;
+  const wobbleMs = clamp(wallMs, -WOBBLE_MS, WOBBLE_MS);
+  const trim = wobbleMs / CLOSE_WOBBLE_IN_MS + (wallMs - wobbleMs) / (pollMs + RATE_LAG_MS);
+  return clamp(trim, -MAX_TRIM, MAX_TRIM);
 }

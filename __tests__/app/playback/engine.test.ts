@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 import { SPEEDS } from '../../../src/constants/limits';
 import { clipOf, openRig, wait, type Rig } from '../../support/playbackRig';
