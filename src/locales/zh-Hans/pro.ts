@@ -1,3 +1,51 @@
 import type { pro as english } from '../en/pro';
 
-export const pro: typeof english = {};
+export const pro: typeof english = {
+  title: 'Pro',
+  close: '关闭',
+  pitch: '每个细节都抠到位',
+  features: {
+    ghost: { name: '叠影', about: '把你的视频叠在原版上，差别一眼看清。' },
+    autoZoom: { name: '智能自动缩放', about: '人再小、走位再远，也一直看得清。' },
+    zoom: { name: '放大到 {{zoom}}×', about: '手位、脚步和后排都能拉近看。' },
+    targets: { name: '增强跟踪', about: '两段视频各跟一人，跟丢了自动找回。' },
+  },
+  upgrades: '今后新增的 Pro 功能也都包含在内。',
+  plan: '订阅方案',
+  plans: { year: '包年', month: '包月' },
+  price: { year: '每年 {{price}}', month: '每月 {{price}}' },
+  renews: '{{price}}，自动续订，可随时取消',
+  subscribe: '订阅',
+  restore: '恢复购买',
+  waiting: '正在等待商店响应',
+  renewal:
+    '确认购买后将从你的商店账户扣款。除非在当前周期结束前至少 24 小时取消，订阅会按相同的周期和价格自动续订。可在「设置」的「管理订阅」里管理或取消。',
+  terms: '使用条款',
+  privacy: '隐私',
+  noBrowser: '无法打开浏览器。条款网址：{{url}}',
+  outcomes: {
+    cancelled: '已取消，没有扣款。',
+    pending: '付款正在等待批准，通过后会自动解锁 Pro。',
+    timeout: '商店响应超时，请检查网络后重试。',
+    failed: '无法连接商店，或请求被拒绝。请检查网络后重试。',
+    noSubscription: '这个商店账户没有有效的 Pro 订阅。',
+    restored: '已恢复 Pro。',
+  },
+  test: {
+    title: '测试商店：不会扣款',
+    outcome: '购买结果',
+    outcomes: {
+      succeeds: '成功',
+      pending: '待批准',
+      cancelled: '取消',
+      fails: '失败',
+      timesOut: '超时',
+    },
+    term: 'Pro 有效期',
+    terms: { tenSeconds: '10 秒', oneMinute: '1 分钟', fullPeriod: '完整周期' },
+    offline: '商店离线',
+    boughtElsewhere: '已在其他设备购买',
+    management: '正式商店会在这里显示订阅管理页面。',
+    end: '立即结束 Pro',
+  },
+};

@@ -1,5 +1,5 @@
 import type { CachedEntitlement } from '../billing/types';
-import { getDatabase } from './connection';
+import { getDatabase, transact } from './connection';
 
 type Row = Omit<CachedEntitlement, 'isPro'> & { isPro: number };
 
@@ -13,12 +13,13 @@ export async function loadEntitlement(): Promise<CachedEntitlement | null> {
   return row && { ...row, isPro: row.isPro === 1 };
 }
 
-export async function saveEntitlement(entitlement: CachedEntitlement): Promise<void> {
+export function saveEntitlement(entitlement: CachedEntitlement): Promise<void> {
   const { isPro, productId, expiresAt, checkedAt } = entitlement;
-  const database = await getDatabase();
-  await database.runAsync(
-    `INSERT OR REPLACE INTO entitlement (id, is_pro, product_id, expires_at, checked_at)
+  return transact(database =>
+    database.runAsync(
+      `INSERT OR REPLACE INTO entitlement (id, is_pro, product_id, expires_at, checked_at)
      VALUES (1, ?, ?, ?, ?)`,
-    [Number(isPro), productId, expiresAt, checkedAt],
+      [Number(isPro), productId, expiresAt, checkedAt],
+    ),
   );
 }
