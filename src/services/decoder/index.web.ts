@@ -1,10 +1,11 @@
-import { AudioSampleSink, VideoSampleSink } from 'mediabunny';
+import { VideoSampleSink } from 'mediabunny';
 import type { VideoDecoder, VideoInfo } from '../../types/media';
 import { MediaError, throwMediaError } from '../mediaError';
 import { unsupportedCodec } from './diagnose';
 import { AUDIO_CHANNELS, AUDIO_MARGIN_MS, sampleRange, THUMBNAIL_SIDE } from './format';
 import { createFrameReader } from './frameReader';
 import { mixChunk } from './resampleAudio';
+import { audioChunks } from './web/audioChunks';
 import { openContainer, openVideoTrack } from './web/container';
 import { createFrameStream, indexedTimes } from './web/frameStream';
 
@@ -35,16 +36,12 @@ async function readAudio(uri: string, startMs: number, endMs: number): Promise<F
   const { first, count } = sampleRange(startMs, endMs);
   const out = new Float32Array(count * AUDIO_CHANNELS);
   if (!audio) return out;
-  const [from, to] = [(startMs - AUDIO_MARGIN_MS) / 1000, (endMs + AUDIO_MARGIN_MS) / 1000];
-  for await (const sample of new AudioSampleSink(audio).samples(from, to)) {
-    try {
-      const { numberOfChannels: channels, sampleRate, timestamp } = sample;
-      const samples = new Float32Array(sample.numberOfFrames * channels);
-      sample.copyTo(samples, { planeIndex: 0, format: 'f32' });
-      mixChunk(out, first, { samples, channels, sampleRate, startMs: timestamp * 1000 });
-    } finally {
-      sample.close();
-    }
+  for await (const chunk of audioChunks(
+    audio,
+    startMs - AUDIO_MARGIN_MS,
+    endMs + AUDIO_MARGIN_MS,
+  )) {
+    mixChunk(out, first, chunk);
   }
   return out.fill(0, 0, Math.max(0, -first) * AUDIO_CHANNELS);
 }

@@ -1,7 +1,6 @@
 import {
   ADTS,
   BlobSource,
-  EncodedPacketSink,
   FLAC,
   Input,
   MATROSKA,
@@ -22,6 +21,8 @@ import { blobAt } from './blobAddresses';
 const FORMATS = [MP4, QTFF, MATROSKA, WEBM, OGG, WAVE, FLAC, MP3, ADTS];
 /** A session's two videos. Parsing a long video's index again would slow every nudge. */
 const KEPT_OPEN = 2;
+/** Honest files misstate their length by a few frames. */
+const LENGTH_SLACK_SECONDS = 2;
 
 export interface Container {
   input: Input;
@@ -40,9 +41,10 @@ async function chooseAudio(input: Input) {
   return track ?? null;
 }
 
-/** A download that broke off can have a whole index, which then points beyond the file's end. */
-async function isWhole(video: InputVideoTrack) {
-  return (await new EncodedPacketSink(video).getPacket(Infinity)) !== null;
+/** A download that broke off still states its full length. */
+async function isWhole(input: Input) {
+  const [stated, present] = [await input.getDurationFromMetadata(), await input.computeDuration()];
+  return present > 0 && present >= (stated ?? 0) - LENGTH_SLACK_SECONDS;
 }
 
 async function parse(blob: Blob): Promise<Container> {
@@ -57,7 +59,7 @@ async function parse(blob: Blob): Promise<Container> {
   const input = new Input({ source, formats: FORMATS });
   try {
     const video = await input.getPrimaryVideoTrack();
-    const usable = video ? await isWhole(video) : (await input.getAudioTracks()).length > 0;
+    const usable = video ? await isWhole(input) : (await input.getAudioTracks()).length > 0;
     if (!usable) throw new Error('No complete track');
     return { input, video, audio: await chooseAudio(input) };
   } catch {
