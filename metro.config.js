@@ -3,8 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
-config.resolver.blockList = [
-  config.resolver.blockList,
   /[\\/]\.cache[\\/](?!.*node_modules)/,
 ].flat();
 

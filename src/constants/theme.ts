@@ -2,6 +2,8 @@ import { StyleSheet, type TextStyle } from 'react-native';
 
 export const colors = {
   ground: '#000000',
+  /** Behind a picture that does not fill its pane. */
+  pane: '#0D0D0E',
   surface: '#1C1C1E',
   raised: '#2C2C2E',
   line: '#3A3A3C',

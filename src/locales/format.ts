@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 import { i18n } from '.';
+import { MAX_VIDEO_MS } from '../constants/limits';
+import type { MediaError } from '../services/mediaError';
 
 /** 1:05, or 1:02:05 from an hour on; with `tenths`, 1:05.3. */
 export function formatClock(ms: number, tenths = false): string {
@@ -38,4 +40,8 @@ export function formatDay(ms: number): string {
 export function formatLastOpened(ms: number): string {
   if (new Date(ms).toDateString() !== new Date().toDateString()) return formatDay(ms);
   return t('home.today', { time: formatDate(ms, { hour: 'numeric', minute: '2-digit' }) });
+}
+
+export function describeMediaError({ reason, detail }: MediaError): string {
+  return t(`media.errors.${reason}`, { detail, hours: MAX_VIDEO_MS / 3_600_000 });
 }

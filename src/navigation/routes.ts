@@ -11,6 +11,8 @@ export type Routes = {
   Guide: undefined;
 };
 
+export const PLAYER_ROUTES = { compare: 'ComparePlayer', learn: 'LearnPlayer' } as const;
+
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 declare global {

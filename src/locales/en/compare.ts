@@ -10,11 +10,9 @@ export const compare = {
   ghostOpacity: 'Ghost opacity',
   autoZoom: 'Auto-Zoom',
   needsPro: 'Needs Pro',
-  nudge: {
-    frames: '{{sign}}1 frame',
-    ms: '{{sign}}{{ms}} ms',
-    frameUnit: 'frame',
-    msUnit: 'ms',
+  units: {
+    frame: 'frame',
+    ms: 'ms',
   },
   offset: 'B’s offset',
   more: 'More',
@@ -29,8 +27,7 @@ export const compare = {
   study: {
     back: 'Step back',
     forward: 'Step forward',
-    clear: 'Clear marks',
-    tooShort: 'A loop needs at least {{seconds}} s.',
+    clear: 'Clear',
   },
   tip: 'Tap Sync to line up the music. Tap the video to hide the controls.',
   info: {

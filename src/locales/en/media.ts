@@ -1,5 +1,6 @@
 export const media = {
   missing: 'Video missing — choose again',
+  unavailable: 'This video can’t be opened',
   errors: {
     empty: 'This file is empty. It may not have finished downloading.',
     notVideo: 'This file is not a video. If you downloaded it, the download may have failed.',

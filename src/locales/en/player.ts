@@ -1,10 +1,11 @@
 export const player = {
   play: 'Play',
+  closeMenu: 'Close the menu',
   pause: 'Pause',
   position: 'Position',
   speed: 'Speed',
-  hideControls: 'Hide controls',
-  showControls: 'Show controls',
+  picture: 'Picture {{pane}}',
+  toggleControls: 'Hide or show the controls',
   zoom: 'Zoom of {{pane}}',
   smartCrop: 'Smart crop {{pane}}',
   wholeFrame: 'Whole frame {{pane}}',
@@ -12,4 +13,6 @@ export const player = {
   markIn: 'In',
   markOut: 'Out',
   loop: 'Loop',
+  loopTooShort: 'A loop needs at least {{seconds}} s between In and Out.',
+  dancerSize: 'Dancer size in {{pane}}',
 };

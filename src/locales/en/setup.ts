@@ -1,8 +1,9 @@
 export const setup = {
-  videoA: 'Video A',
-  videoB: 'Video B',
-  reference: 'The reference',
-  take: 'Your take',
+  video: 'Video {{pane}}',
+  holds: {
+    A: 'The reference',
+    B: 'Your take',
+  },
   choose: 'Choose a video',
   opening: 'Opening…',
   noSound: 'No sound',
@@ -12,6 +13,5 @@ export const setup = {
     reference: 'Sample dance',
     take: 'Sample take',
   },
-  private: 'Your videos stay on this device.',
   tip: 'Pick two videos with the same music. They needn’t start at the same moment.',
 };

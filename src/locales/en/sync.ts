@@ -18,4 +18,5 @@ export const sync = {
   strip: 'Beats of A and B',
   wide: 'Search whole videos',
   undo: 'Undo',
+  close: 'Hide the beats',
 };

@@ -12,11 +12,9 @@ export const compare: typeof english = {
   ghostOpacity: '叠影不透明度',
   autoZoom: '自动缩放',
   needsPro: '需要 Pro',
-  nudge: {
-    frames: '{{sign}}1 帧',
-    ms: '{{sign}}{{ms}} 毫秒',
-    frameUnit: '帧',
-    msUnit: '毫秒',
+  units: {
+    frame: '帧',
+    ms: '毫秒',
   },
   offset: 'B 的偏移',
   more: '更多',
@@ -25,14 +23,13 @@ export const compare: typeof english = {
     beats: '显示节拍',
     sideBySide: '左右并排',
     soundB: '使用 B 的声音',
-    replace: '把 B 换成新的一遍',
+    replace: '给 B 换一段新视频',
     clearTracks: '清除跟踪目标',
   },
   study: {
     back: '上一帧',
     forward: '下一帧',
-    clear: '清除标记',
-    tooShort: '循环片段至少需要 {{seconds}} 秒。',
+    clear: '清除',
   },
   tip: '点「同步」对齐音乐，点画面可隐藏控件。',
   info: {

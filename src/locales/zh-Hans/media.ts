@@ -2,6 +2,7 @@ import type { media as english } from '../en/media';
 
 export const media: typeof english = {
   missing: '视频已丢失，请重新选择',
+  unavailable: '无法打开这个视频',
   errors: {
     empty: '这个文件是空的，可能还没下载完。',
     notVideo: '这个文件不是视频。如果是下载的，可能下载失败了。',

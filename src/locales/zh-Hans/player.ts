@@ -2,11 +2,12 @@ import type { player as english } from '../en/player';
 
 export const player: typeof english = {
   play: '播放',
+  closeMenu: '关闭菜单',
   pause: '暂停',
   position: '进度',
   speed: '速度',
-  hideControls: '隐藏控件',
-  showControls: '显示控件',
+  picture: '画面 {{pane}}',
+  toggleControls: '隐藏或显示控件',
   zoom: '{{pane}} 的缩放',
   smartCrop: '智能裁剪 {{pane}}',
   wholeFrame: '完整画面 {{pane}}',
@@ -14,4 +15,6 @@ export const player: typeof english = {
   markIn: '起点',
   markOut: '终点',
   loop: '循环',
+  loopTooShort: '循环的起点和终点至少要相隔 {{seconds}} 秒。',
+  dancerSize: '{{pane}} 的舞者大小',
 };

@@ -20,4 +20,5 @@ export const sync: typeof english = {
   strip: 'A 和 B 的节拍',
   wide: '搜索整段视频',
   undo: '撤销',
+  close: '收起节拍',
 };

@@ -39,25 +39,24 @@ export async function readVideos(): Promise<Map<string, VideoRef>> {
   return new Map(rows.map(row => [row.assetId, { ...row, hasAudio: row.hasAudio === 1 }]));
 }
 
-async function readColumn(
-  column: 'thumbnail' | 'smart_crop',
-  assetId: string,
-): Promise<string | null> {
+export async function readThumbnail(assetId: string): Promise<string | null> {
   const database = await getDatabase();
-  const row = await database.getFirstAsync<{ value: string | null }>(
-    `SELECT ${column} AS value FROM videos WHERE asset_id = ?`,
+  const row = await database.getFirstAsync<{ thumbnail: string }>(
+    'SELECT thumbnail FROM videos WHERE asset_id = ?',
     [assetId],
   );
-  return row?.value ?? null;
+  return row?.thumbnail ?? null;
 }
 
-export function readThumbnail(assetId: string): Promise<string | null> {
-  return readColumn('thumbnail', assetId);
-}
-
-export async function readSmartCrop(assetId: string): Promise<SmartCrop | null> {
-  const json = await readColumn('smart_crop', assetId);
-  return json === null ? null : (JSON.parse(json) as SmartCrop);
+/** Null when there is none, or the video has been edited since. */
+export async function readSmartCrop(video: VideoRef): Promise<SmartCrop | null> {
+  const database = await getDatabase();
+  const row = await database.getFirstAsync<{ crop: string | null }>(
+    `SELECT smart_crop AS crop FROM videos
+     WHERE (asset_id, duration_ms, width, height) = (?, ?, ?, ?)`,
+    [video.assetId, video.durationMs, video.width, video.height],
+  );
+  return row?.crop ? (JSON.parse(row.crop) as SmartCrop) : null;
 }
 
 export function writeSmartCrop(assetId: string, crop: SmartCrop): Promise<void> {
