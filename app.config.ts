@@ -7,8 +7,10 @@ const BLACK = '#000000';
 const ICONS = './src/assets/icons';
 const LANGUAGES = ['en', 'zh-Hans'];
 
+const { CFBundleDisplayName: name, ...permissionTexts } = english.ios;
+
 const config: ExpoConfig = {
-  name: english.ios.CFBundleDisplayName,
+  name,
   slug: 'dance-compare',
   version,
   orientation: 'default',
@@ -19,7 +21,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: english.ios,
+    infoPlist: permissionTexts,
     config: { usesNonExemptEncryption: false },
   },
   android: {

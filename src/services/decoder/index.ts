@@ -37,7 +37,7 @@ function frameStream(uri: string, handle: number): FrameStream {
       return ms < 0 ? null : ms;
     },
     async pixels(rect, w, h) {
-      const bytes = await native.pixels(handle, rect, w, h);
+      const bytes = await native.pixels(handle, [rect.x, rect.y, rect.w, rect.h], w, h);
       const [y, u, v] = [0, 1, 2].map(plane => bytes.subarray(plane * w * h, (plane + 1) * w * h));
       return { w, h, y, u, v };
     },

@@ -24,8 +24,7 @@ function toVideoRange(bits: number, fullRange: boolean) {
 
 /** Copies a frame in its own YUV layout, which is several times faster than drawing it. */
 export async function copyFrame(sample: VideoSample, spare?: ArrayBuffer): Promise<CopiedFrame> {
-  // Screen recorders can store RGB in a planar format.
-  const planar = sample.colorSpace.matrix === 'rgb' ? null : PLANAR.exec(sample.format ?? '');
+  const planar = PLANAR.exec(sample.format ?? '');
   const isRgb = !planar && sample.format !== 'NV12';
   const [, subsampling = '420', bits = '8'] = planar ?? [];
   const frame = sample.toVideoFrame();
