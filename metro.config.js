@@ -3,7 +3,5 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
-  /[\\/]\.cache[\\/](?!.*node_modules)/,
-].flat();
 
 module.exports = config;

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 /** Brings a UI-thread value that seldom changes into React. Null keeps the last one. */
 export function useUiValue<Value extends string | number>(
-  value: DerivedValue<Value | null>,
+  value: Pick<DerivedValue<Value | null>, 'get'>,
   initial: Value,
 ): Value {
   const [known, setKnown] = useState(initial);

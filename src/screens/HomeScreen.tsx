@@ -68,7 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           </AppText>
         }
         ListFooterComponent={
-          sessions.length > 0 ? <AutoTip id="home" message={t('home.tip')} /> : null
+          sessions.length > 0 ? <AutoTip id="home" message={t('home.tip')} /> : undefined
         }
       />
       {edit && <SessionDialog {...edit} onClose={() => setEdit(null)} />}
