@@ -1,7 +1,8 @@
 // Films one run: looks a few seconds ahead, decides on zoom, then pan and tilt, keeps the first
 // knots of that plan, and looks again.
 
-import { clamp } from '../../geometry';
+import { clamp, rectAround } from '../../geometry';
+import { keepInside } from '../view';
 import { type Demand, steer, type Temper } from './axis';
 import type { Lens } from './lens';
 import type { Run } from './runs';
@@ -13,8 +14,12 @@ const KEPT_KNOTS = 2;
 
 const ZOOM: Temper = { slack: 0.08, crawl: 0.004, drag: 1, inertia: 1.2 };
 const PAN: Temper = { slack: 0.1, crawl: 0.01, drag: 1, inertia: 1.2 };
+/** With no slack, so that it goes all the way back to the user's view. */
+const HOMING: Temper = { ...PAN, slack: 0 };
 /** Room kept round the boxes, in body heights, for the hands and feet that a tracker misses. */
 const MARGIN = 0.15;
+/** The most of the view that any pose may fill before the camera widens. */
+const FULLEST = 0.92;
 
 type Horizon = (Sighting | null)[];
 
@@ -26,7 +31,7 @@ function zoomDemand(horizon: Horizon, lens: Lens): Demand {
     aim: horizon.map(seen => (seen ? limit(seen.stature / lens.share) : widest)),
     pull: horizon.map(seen => (seen ? 1 : 0)),
     low: horizon.map(seen =>
-      seen ? limit(Math.max(seen.tallest, seen.widest / lens.aspect)) : tightest,
+      seen ? limit(Math.max(seen.tallest, seen.widest / lens.aspect) / FULLEST) : tightest,
     ),
     high: horizon.map(() => widest),
   };
@@ -48,10 +53,14 @@ function panDemand(horizon: Horizon, heights: number[], lens: Lens, across: bool
     if (seen) {
       const from = across ? seen.left : seen.top;
       const to = across ? seen.right : seen.bottom;
-      const spare = Math.max(0, half - (to - from) / 2);
-      const margin = Math.min(spare / 2, MARGIN * seen.stature * (across ? lens.squareness : 1));
-      const least = clamp((from + to) / 2 - spare + margin, low, high);
-      high = clamp((from + to) / 2 + spare - margin, low, high);
+      const middle = (from + to) / 2;
+      // A view that is too small to hold the dancer may rest on any part of them.
+      const spare = Math.abs(half - (to - from) / 2);
+      const atHome = lens.homing && Math.abs(home - middle) <= spare;
+      const margin = atHome ? 0 : MARGIN * seen.stature * (across ? lens.squareness : 1);
+      const reach = Math.max(spare / 2, spare - margin);
+      const least = clamp(middle - reach, low, high);
+      high = clamp(middle + reach, low, high);
       low = least;
       if (!lens.homing) aim = across ? seen.middle : seen.feet - seen.stature / 2;
     }
@@ -63,12 +72,27 @@ function panDemand(horizon: Horizon, heights: number[], lens: Lens, across: bool
   return demand;
 }
 
+/** Adds the knot before the first, which the spline needs, so that a shot can open on the move. */
+function withLead(knots: number[]): number[] {
+  return [2 * knots[0] - knots[1], ...knots];
+}
+
+/** Limits are costs to the solver, so this trims the little by which it oversteps them. */
+function toViews(zooms: number[], pans: number[], tilts: number[], lens: Lens) {
+  const views = zooms.map((zoom, i) => {
+    const h = clamp(Math.exp(zoom), lens.minHeight, lens.maxHeight);
+    return keepInside(rectAround({ x: pans[i], y: tilts[i] }, h * lens.aspect, h), lens.bounds);
+  });
+  return { x: views.map(v => v.x), y: views.map(v => v.y), h: views.map(v => v.h) };
+}
+
 /** Plans a run as far as `untilMs`. */
 export function operate(run: Run, lens: Lens, untilMs: number): Shot {
   const { fadeIn, fadeOut } = run;
   // The spline reads two knots beyond the moment that it draws.
   const count = Math.floor((Math.min(untilMs, fadeOut.toMs) - fadeIn.fromMs) / KNOT_MS) + 3;
   const sightings = sightDancer(run.frames, fadeIn.fromMs, count + HORIZON_KNOTS, lens.squareness);
+  const temper = lens.homing ? HOMING : PAN;
   const zooms: number[] = [];
   const pans: number[] = [];
   const tilts: number[] = [];
@@ -76,15 +100,16 @@ export function operate(run: Run, lens: Lens, untilMs: number): Shot {
     const horizon = sightings.slice(zooms.length, zooms.length + HORIZON_KNOTS);
     const zoom = steer(zooms, zoomDemand(horizon, lens), ZOOM, 1);
     const heights = zoom.map(Math.exp);
-    const pan = steer(pans, panDemand(horizon, heights, lens, true), PAN, heights[0] * lens.aspect);
-    const tilt = steer(tilts, panDemand(horizon, heights, lens, false), PAN, heights[0]);
+    const pan = steer(
+      pans,
+      panDemand(horizon, heights, lens, true),
+      temper,
+      heights[0] * lens.aspect,
+    );
+    const tilt = steer(tilts, panDemand(horizon, heights, lens, false), temper, heights[0]);
     zooms.push(...zoom.slice(0, KEPT_KNOTS));
     pans.push(...pan.slice(0, KEPT_KNOTS));
     tilts.push(...tilt.slice(0, KEPT_KNOTS));
   }
-  const lead = (knots: number[]): number[] => [2 * knots[0] - knots[1], ...knots];
-  const h = lead(zooms).map(zoom => clamp(Math.exp(zoom), lens.minHeight, lens.maxHeight));
-  const x = lead(pans).map((pan, i) => pan - (h[i] * lens.aspect) / 2);
-  const y = lead(tilts).map((tilt, i) => tilt - h[i] / 2);
-  return { fadeIn, fadeOut, x, y, h };
+  return { fadeIn, fadeOut, ...toViews(withLead(zooms), withLead(pans), withLead(tilts), lens) };
 }

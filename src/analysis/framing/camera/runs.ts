@@ -1,14 +1,20 @@
 import { LOST_AFTER_MS, LOST_CONFIDENCE } from '../../../constants/limits';
 import type { TrackFrame } from '../../../types/tracking';
+import { overlapRatio } from '../../geometry';
 import { CAMERA_LOOK_AHEAD_MS } from './timing';
 import type { TimeRange } from './types';
 
+/** Confidence must last this long to count: a shorter glimmer is usually something else. */
+const PROOF_MS = 200;
 /** The camera waits out a loss this short, since it can see the dancer coming back. */
-export const BRIDGED_GAP_MS = CAMERA_LOOK_AHEAD_MS;
-const EASE_OUT_MS = BRIDGED_GAP_MS - LOST_AFTER_MS;
-const EASE_IN_MS = 1200;
+export const BRIDGED_GAP_MS = CAMERA_LOOK_AHEAD_MS - PROOF_MS;
+const EASE_IN_MS = 2000;
 /** A dancer found this soon after a cut or the clip's start is framed from that moment. */
 const PROMPT_MS = 1000;
+/** Tracked frames are no further apart than this, except across a gap in the track. */
+const FRAME_GAP_MS = 200;
+/** Two poses of a dancer who has not moved overlap by about this much, or more. */
+const SAME_PLACE_OVERLAP = 0.5;
 
 /** The confident frames of one shot, and when the camera takes it up and lets it go. */
 export interface Run {
@@ -42,30 +48,55 @@ function startRun(tMs: number, shotStartMs: number): Run {
   return { frames: [], fadeIn, fadeOut: instant(tMs) };
 }
 
+function isTrusted(frames: readonly TrackFrame[], index: number): boolean {
+  const untilMs = frames[index].tMs + PROOF_MS;
+  for (let i = index; i < frames.length && frames[i].tMs < untilMs; i++) {
+    if (i > index && frames[i].cut) break;
+    if (frames[i].confidence < LOST_CONFIDENCE) return false;
+  }
+  return true;
+}
+
+/** The cut lies somewhere between the frame that reports it and the one before. */
+function cutTime(frames: readonly TrackFrame[], index: number): number {
+  const { tMs } = frames[index];
+  return tMs - Math.min(FRAME_GAP_MS, tMs - (frames[index - 1]?.tMs ?? -Infinity)) / 2;
+}
+
+/**
+ * Whether the dancer next shows where they last were. Then a reported cut needs no new framing, and
+ * may only be a flash, or someone who passes close to the lens.
+ */
+function returnsInPlace(frames: readonly TrackFrame[], index: number, last: TrackFrame): boolean {
+  for (let i = index; i < frames.length && frames[i].tMs - last.tMs <= BRIDGED_GAP_MS; i++) {
+    if (isTrusted(frames, i)) {
+      return overlapRatio(frames[i].box, last.box) >= SAME_PLACE_OVERLAP;
+    }
+  }
+  return false;
+}
+
 /** Splits a track where the video cuts, and where the dancer is gone for long. */
 export function findRuns(frames: readonly TrackFrame[]): Run[] {
   const runs: Run[] = [];
-  let run: Run | null = null;
+  let open: { run: Run; last: TrackFrame } | null = null;
   let shotStartMs = 0;
-  let seenMs = 0;
   for (let i = 0; i < frames.length; i++) {
     const frame = frames[i];
-    if (frame.cut) {
-      // The cut lies somewhere between two frames.
-      shotStartMs =
-        i > 0 ? Math.max((frames[i - 1].tMs + frame.tMs) / 2, frame.tMs - 100) : frame.tMs;
-      if (run && shotStartMs < run.fadeOut.toMs) run.fadeOut = instant(shotStartMs);
-      run = null;
+    if (frame.cut && !(open && returnsInPlace(frames, i, open.last))) {
+      shotStartMs = cutTime(frames, i);
+      if (open && shotStartMs < open.run.fadeOut.toMs) open.run.fadeOut = instant(shotStartMs);
+      open = null;
     }
-    if (frame.confidence < LOST_CONFIDENCE) continue;
-    if (!run || frame.tMs - seenMs > BRIDGED_GAP_MS) {
-      run = startRun(frame.tMs, shotStartMs);
-      runs.push(run);
+    if (!isTrusted(frames, i)) continue;
+    if (!open || frame.tMs - open.last.tMs > BRIDGED_GAP_MS) {
+      open = { run: startRun(frame.tMs, shotStartMs), last: frame };
+      runs.push(open.run);
     }
-    seenMs = frame.tMs;
-    run.frames.push(frame);
-    run.fadeOut.fromMs = seenMs + LOST_AFTER_MS;
-    run.fadeOut.toMs = run.fadeOut.fromMs + EASE_OUT_MS;
+    open.last = frame;
+    open.run.frames.push(frame);
+    open.run.fadeOut.fromMs = frame.tMs + LOST_AFTER_MS;
+    open.run.fadeOut.toMs = frame.tMs + BRIDGED_GAP_MS;
   }
   return runs;
 }
