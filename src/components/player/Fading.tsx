@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MOVE_MS } from '../../constants/theme';
-import { layout } from '../../styles/layout.styles';
 import { useEased } from './motion';
 
 interface Props extends ViewProps {
@@ -28,6 +27,7 @@ export function Fading({ visible, slide = 0, style, ...props }: Props): ReactNod
   }));
 
   if (gone) return null;
-  const touch = visible ? layout.passThrough : layout.untouchable;
-  return <Animated.View {...props} style={[style, touch, motion]} />;
+  // As a style, `box-none` would be inlined by Reanimated, where the web does not understand it.
+  const touch = visible ? 'box-none' : 'none';
+  return <Animated.View {...props} pointerEvents={touch} style={[style, motion]} />;
 }

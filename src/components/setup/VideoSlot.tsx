@@ -32,6 +32,7 @@ export function VideoSlot({ label, title, pane, tint, video, busy, onPress }: Pr
     video.name,
   ];
   const held = facts ? facts.filter(Boolean).join(' · ') : t('setup.choose');
+  const still = { uri: video?.thumbnail };
   const detail = busy ? t('setup.opening') : held;
 
   return (
@@ -44,10 +45,11 @@ export function VideoSlot({ label, title, pane, tint, video, busy, onPress }: Pr
     >
       {video && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Image source={{ uri: video.thumbnail }} alt="" style={StyleSheet.absoluteFill} />
+          <Image source={still} alt="" blurRadius={18} style={styles.wash} />
+          <Image source={still} alt="" resizeMode="contain" style={StyleSheet.absoluteFill} />
           <LinearGradient
             colors={[`${tint.card}00`, `${tint.card}F5`]}
-            locations={[0.2, 0.85]}
+            locations={[0.4, 0.85]}
             style={StyleSheet.absoluteFill}
           />
         </View>
@@ -72,10 +74,12 @@ export function VideoSlot({ label, title, pane, tint, video, busy, onPress }: Pr
       </View>
       <View>
         <AppText variant="heading">{title}</AppText>
-        <AppText color={tint.text} numberOfLines={1} tabular>
+        <AppText color={tint.text} numberOfLines={1}>
           {detail}
         </AppText>
       </View>
     </Touch>
   );
 }
+
+const styles = StyleSheet.create({ wash: { ...StyleSheet.absoluteFill, opacity: 0.45 } });
