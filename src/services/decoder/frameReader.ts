@@ -9,7 +9,7 @@ const ROUNDING_MS = 0.01;
 /** A platform's decoder, which only runs forwards. */
 export interface FrameStream extends Pick<FrameReader, 'pixels' | 'close'> {
   keyframeBefore(ms: number): Promise<number>;
-  /** Starts again, early enough to give every frame from `ms` on. */
+  /** Starts again, early enough to give the frame that is on show at `ms`. */
   start(ms: number): Promise<void>;
   /** Holds the first further frame at or after `minMs`. Gives its time, or null at the end. */
   next(minMs: number): Promise<number | null>;
@@ -24,7 +24,8 @@ export function createFrameReader(stream: FrameStream): FrameReader {
 
   async function restart(fromMs: number) {
     state = 'stopped';
-    await stream.start(fromMs);
+    // Without the allowance, a start at a keyframe would fall back to the one before.
+    await stream.start(fromMs + 2 * ROUNDING_MS);
     return stream.next(fromMs);
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, getPermissionsAsync, MediaSubtype } from 'expo-media-library';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { excludeFromBackup } from '../backup';
+import native from '../../../modules/video-decoder';
 import { MediaError } from '../mediaError';
 import { examine } from './examine';
 import type { VideoSource } from './types';
@@ -39,7 +39,7 @@ async function adoptCopy(file: File, fileName?: string) {
   const name = `${randomUUID()}${file.extension}`;
   const picked = await examine(file.uri, `${COPIED}${name}`, fileName);
   const folder = copiesFolder();
-  await excludeFromBackup(folder.uri);
+  await native.excludeFromBackup(folder.uri);
   await new File(file.uri).move(new File(folder, name));
   return picked;
 }
@@ -54,8 +54,8 @@ export const iosPhotos: VideoSource = {
     if (didCancel) return null;
     if (errorCode === 'permission') throw new MediaError('denied');
     const { uri, id, fileName } = assets?.[0] ?? {};
-    const temporary = uri ? new File(uri) : null;
-    if (!temporary?.exists || !fileName) {
+    const temporary = uri && fileName ? new File(uri) : null;
+    if (!temporary?.exists) {
       // The picker gives no reason. It fails when it cannot download a video, or cannot copy it.
       throw new MediaError(Paths.availableDiskSpace < LOW_SPACE_BYTES ? 'storageFull' : 'inCloud');
     }
