@@ -38,7 +38,6 @@ const config: ExpoConfig = {
   web: {
     output: 'single',
     favicon: `${ICONS}/favicon.png`,
-    backgroundColor: BLACK,
     themeColor: BLACK,
   },
   plugins: [

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleRange } from '../../../src/services/decoder/format';
 import { mixChunk } from '../../../src/services/decoder/resampleAudio';
 
