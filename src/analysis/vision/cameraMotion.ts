@@ -10,6 +10,8 @@ export interface CameraMotion {
   zoom: number;
   turn: number;
   gain: number;
+  /** How far most landmarks are from where this puts them, in pixels: parallax, or a failed fit. */
+  misfit: number;
 }
 
 /** A pixel on an edge: its place, its brightness and its gradient per pixel. */
@@ -22,19 +24,21 @@ export interface Landmark {
   gy: number;
 }
 
-const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1 };
+export const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1, misfit: 0 };
 
 /** One landmark a tile spreads them evenly, so that a dancer's many edges cannot outvote the room. */
 const TILES = 220;
 const MIN_GRADIENT = 6;
 const MIN_LANDMARKS = 12;
 const NOISE_LEVELS = 4;
-/** Shares of unchanged landmarks: enough to call the camera still, and enough to skip the fit. */
-const STILL_SHARE = 0.6;
-const SURELY_STILL_SHARE = 0.75;
+const NOISE_SQUARED = NOISE_LEVELS ** 2;
+/** With this share of the landmarks unchanged, the camera stands still and the fit is skipped. */
+const STILL_SHARE = 0.75;
+/** Dancers may hold the landmarks beyond this share, so those do not count towards the misfit. */
+const SCENERY_SHARE = 0.65;
 /** A landmark that is further off than this, in grey levels, counts as simply wrong. */
 const MISMATCH_LEVELS = 20;
-const SEARCH_RADIUS = 6;
+const SEARCH_RADIUS = 12;
 const SEARCH_LANDMARKS = 60;
 /** How far a landmark may be from its place and still pull, in pixels, in each round of the fit. */
 const FIT_REACHES = [1.5, 1, 0.6, 0.4, 0.3];
@@ -97,12 +101,6 @@ function stillShare(landmarks: Landmark[], { data }: Grey, gain: number): number
   return still / landmarks.length;
 }
 
-/** The change of exposure alone, or null unless most landmarks have stayed where they were. */
-export function stillCamera(from: Grey, landmarks: Landmark[], to: Grey): CameraMotion | null {
-  const gain = gainBetween(from, to);
-  return stillShare(landmarks, to, gain) > STILL_SHARE ? { ...NO_MOTION, gain } : null;
-}
-
 /** The whole-pixel shift that fits best. Near ones are tried first, and win a tie. */
 function searchShift(landmarks: Landmark[], { w, data }: Grey, gain: number): CameraMotion {
   const step = Math.ceil(landmarks.length / SEARCH_LANDMARKS);
@@ -138,7 +136,7 @@ const SHIFTS = Array.from({ length: SPAN * SPAN }, (_, i) => {
   const dy = Math.floor(i / SPAN) - SEARCH_RADIUS;
   return { dx, dy, distance: Math.hypot(dx, dy) };
 })
-  .filter(({ dx, dy, distance }) => distance <= SEARCH_RADIUS && (dx + dy) % 2 === 0)
+  .filter(({ dx, dy, distance }) => Math.hypot(dx, 2 * dy) <= SEARCH_RADIUS && (dx + dy) % 2 === 0)
   .sort((a, b) => a.distance - b.distance);
 
 /** Solves a positive definite system, given as rows that end in their right-hand sides. */
@@ -155,20 +153,15 @@ function solve(rows: number[][]): number[] {
 
 /** One Gauss–Newton step, in which a landmark's pull fades as it strays beyond `reach` pixels. */
 function fitStep(landmarks: Landmark[], to: Grey, motion: CameraMotion, reach: number): number[] {
-  const { w, h, data } = to;
-  const { zoom, turn, gain } = motion;
-  const [originX, originY, scale] = [w / 2 + motion.dx, h / 2 + motion.dy, 1 + zoom];
   const fade = 1 / (reach * reach);
   // Sums over the derivatives by dx (x), dy (y), zoom (z) and turn (t), and the error (e).
   let [xx, xy, xz, xt, yy, yz, yt, zz, zt, tt] = [0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
   let [xe, ye, ze, te] = [0, 0, 0, 0];
   for (let k = 0; k < landmarks.length; k++) {
     const { x, y, level, gx, gy } = landmarks[k];
-    const u = originX + scale * x - turn * y;
-    const v = originY + turn * x + scale * y;
-    if (u < 0 || v < 0 || u >= w - 1 || v >= h - 1) continue;
-    const error = level - levelAt(data, w, u, v) / gain;
-    const steepness = gx * gx + gy * gy + NOISE_LEVELS * NOISE_LEVELS;
+    const error = level - movedLevel(to, motion, x, y);
+    if (Number.isNaN(error)) continue;
+    const steepness = gx * gx + gy * gy + NOISE_SQUARED;
     const stray = 1 + (error * error * fade) / steepness;
     const weight = 1 / (steepness * stray * stray);
     const gz = gx * x + gy * y;
@@ -192,7 +185,7 @@ function fitStep(landmarks: Landmark[], to: Grey, motion: CameraMotion, reach: n
     ze += wz * error;
     te += wt * error;
   }
-  const atEdge = (DAMPING * (w * w + h * h)) / 4;
+  const atEdge = (DAMPING * (to.w ** 2 + to.h ** 2)) / 4;
   return solve([
     [xx + DAMPING, xy, xz, xt, xe],
     [xy, yy + DAMPING, yz, yt, ye],
@@ -212,6 +205,24 @@ export function levelAt(data: Uint8Array, w: number, x: number, y: number): numb
   return above + (y - row) * (below - above);
 }
 
+/** What `to` shows of the point that was (x, y) from the centre, as exposed then. NaN if it has left. */
+export function movedLevel(to: Grey, motion: CameraMotion, x: number, y: number): number {
+  const { w, h, data } = to;
+  const { dx, dy, zoom, turn, gain } = motion;
+  const u = w / 2 + dx + x + zoom * x - turn * y;
+  const v = h / 2 + dy + y + turn * x + zoom * y;
+  return u < 0 || v < 0 || u >= w - 1 || v >= h - 1 ? NaN : levelAt(data, w, u, v) / gain;
+}
+
+function misfitOf(landmarks: Landmark[], to: Grey, motion: CameraMotion): number {
+  const misses: number[] = [];
+  for (const { x, y, level, gx, gy } of landmarks) {
+    const error = level - movedLevel(to, motion, x, y);
+    if (!Number.isNaN(error)) misses.push((error * error) / (gx * gx + gy * gy + NOISE_SQUARED));
+  }
+  return misses.length < MIN_LANDMARKS ? Infinity : Math.sqrt(quantile(misses, SCENERY_SHARE));
+}
+
 /**
  * Fits the camera's motion to the landmarks of `from`. It starts from `guess`, or else searches
  * shifts of a few pixels. A scene with too few edges to tell counts as still.
@@ -223,7 +234,7 @@ export function estimateCameraMotion(
   guess?: CameraMotion,
 ): CameraMotion {
   const gain = gainBetween(from, to);
-  if (landmarks.length < MIN_LANDMARKS || stillShare(landmarks, to, gain) > SURELY_STILL_SHARE) {
+  if (landmarks.length < MIN_LANDMARKS || stillShare(landmarks, to, gain) > STILL_SHARE) {
     return { ...NO_MOTION, gain };
   }
   const motion = guess ? { ...guess, gain } : searchShift(landmarks, to, gain);
@@ -233,7 +244,7 @@ export function estimateCameraMotion(
     motion.dy += dy;
     motion.zoom += zoom;
     motion.turn += turn;
-    if (travelOf({ dx, dy, zoom, turn, gain }, to) < SETTLED) break;
+    if (travelOf({ ...motion, dx, dy, zoom, turn }, to) < SETTLED) break;
   }
-  return motion;
+  return { ...motion, misfit: misfitOf(landmarks, to, motion) };
 }

@@ -9,16 +9,19 @@ export interface Marks {
 }
 
 const { abs } = Math;
+const FRACTION_BITS = 16;
+const ONE = 1 << FRACTION_BITS;
 
 /** A change counts from this share of the image's contrast, so dim video is judged like bright. */
 const CHANGE_SHARE = 0.09;
 const MIN_CHANGE_LEVELS = 4;
 /** The gradient must change by this many thresholds, which a shadow's or a floor's gloss does not. */
-const SHARPNESS = 2;
+const SHARPNESS = 3;
 /** Pixels of misalignment that are forgiven: some always, and more for parallax as the camera moves. */
 const BASE_SLACK = 0.3;
 const SLACK_PER_TRAVEL = 0.2;
-const MAX_SLACK = 1.5;
+const SLACK_PER_MISFIT = 0.8;
+const MAX_SLACK = 3;
 /** Keeps a few stark pixels from outweighing a whole faint body. */
 const MAX_WEIGHT = 2;
 
@@ -36,22 +39,33 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
   const b = to.data;
   const { zoom, turn, gain } = motion;
   const scale = 1 + zoom;
-  const slack = clamp(BASE_SLACK + SLACK_PER_TRAVEL * travelOf(motion, from), 0, MAX_SLACK);
-  const sharp = threshold * SHARPNESS;
+  const slack = clamp(
+    BASE_SLACK + SLACK_PER_TRAVEL * travelOf(motion, from) + SLACK_PER_MISFIT * motion.misfit,
+    0,
+    MAX_SLACK,
+  );
+  const sharp = Math.round(threshold * SHARPNESS);
   const exposed = new Int16Array(256);
   for (let level = 0; level < 256; level++) exposed[level] = level * gain + 0.5;
   const marks: Marks = { indices: [], weights: [] };
+  // Places in `to` are in fixed point, since an interpreter is far quicker with whole numbers.
+  const stepU = Math.round(2 * scale * ONE);
+  const stepV = Math.round(2 * turn * ONE);
+  const least = Math.round(threshold);
   for (let y = 1; y < h - 1; y++) {
-    const rowU = w / 2 + motion.dx - (scale * w) / 2 - turn * (y - h / 2);
-    const rowV = h / 2 + motion.dy - (turn * w) / 2 + scale * (y - h / 2);
-    for (let x = 1 + (y & 1), i = y * w + x; x < w - 1; x += 2, i += 2) {
-      const u = rowU + scale * x;
-      const v = rowV + turn * x;
-      const j = ((v + 0.5) | 0) * w + ((u + 0.5) | 0);
+    const first = 1 + (y & 1);
+    const [across, down] = [first - w / 2, y - h / 2];
+    // The extra half makes the shifts below round to the nearest pixel.
+    let u = ((w / 2 + motion.dx + scale * across - turn * down + 0.5) * ONE) | 0;
+    let v = ((h / 2 + motion.dy + turn * across + scale * down + 0.5) * ONE) | 0;
+    for (let i = y * w + first, end = y * w + w - 1; i < end; i += 2, u += stepU, v += stepV) {
+      const column = u >> FRACTION_BITS;
+      const row = v >> FRACTION_BITS;
+      const j = row * w + column;
       const level = exposed[a[i]];
       const rough = level - b[j];
-      if (rough < threshold && rough > -threshold) continue;
-      if (u < 1 || v < 1 || u > w - 2 || v > h - 2) continue;
+      if (rough < least && rough > -least) continue;
+      if (column < 1 || row < 1 || column > w - 2 || row > h - 2) continue;
       const ax = a[i + 1] - a[i - 1];
       const ay = a[i + w] - a[i - w];
       const bx = b[j + 1] - b[j - 1];
@@ -59,7 +73,7 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
       const edge = (ax > bx ? ax - bx : bx - ax) + (ay > by ? ay - by : by - ay);
       if (edge < sharp) continue;
       const slope = (abs(ax) + abs(ay) + abs(bx) + abs(by)) / 4;
-      const excess = abs(level - levelAt(b, w, u, v)) - slack * slope;
+      const excess = abs(level - levelAt(b, w, u / ONE - 0.5, v / ONE - 0.5)) - slack * slope;
       if (excess < threshold) continue;
       marks.indices.push(i);
       marks.weights.push(Math.min(excess / threshold, edge / sharp, MAX_WEIGHT));

@@ -27,11 +27,12 @@ interface LineLook {
 
 /** Frames in which each line is read. Only a seam is checked in all of them. */
 const SURVEY_FRAMES = 5;
+const SURVEY_LINE_STEP = 2;
 const SURVEY_POINTS = 32;
-const SEAM_POINTS = 64;
 /** A second difference above this, in grey levels, is sharper than any blurred bar. */
 const DETAIL_LEVELS = 7;
 const CHANGE_LEVELS = 5;
+const BLANK_LEVELS = 2;
 const SEAM_LEVELS = 4;
 /** A seam takes up to this many lines, once it has been compressed and resampled. */
 const SEAM_WIDTH = 2;
@@ -41,9 +42,12 @@ const MIN_PICTURE_SHARE = 0.15;
 const MAX_DETAILED = 0.15;
 /** Summed over lines: room for a ticking clock or a progress bar, and not for a dancer. */
 const MAX_ALIVE_LINES = 0.5;
-const MAX_CROSSED = 0.002;
-/** How much of its line a seam covers: less beside a blank bar, where it may be a small inset's. */
-const MIN_SEAM = { blank: 0.2, blurred: 0.6 };
+const MAX_ALIVE_IN_BLUR = 0.1;
+/** Nothing sharp crosses a seam, as a dancer crosses any line of the room. */
+const MAX_CROSSED = 0.005;
+const MIN_PLAYING = 0.1;
+/** The share of its line that a seam covers. Beside a blank bar it may be only a small inset's. */
+const MIN_SEAM = { blank: 0.2, blurred: 0.5, alone: 0.9 };
 
 function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
   const { inwards, along, length } = side;
@@ -69,9 +73,9 @@ function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
 }
 
 /** The share of `line` that is smooth up to there, and has a step in the next lines. */
-function seamShare(frames: Grey[], side: Side, line: number, points: number): number {
+function seamShare(frames: Grey[], side: Side, line: number): number {
   const { inwards, along, length } = side;
-  const step = Math.ceil(length / points);
+  const step = Math.ceil(length / SURVEY_POINTS);
   let [stepped, count] = [0, 0];
   for (const { data } of frames) {
     let i = side.start + line * inwards;
@@ -86,36 +90,40 @@ function seamShare(frames: Grey[], side: Side, line: number, points: number): nu
 
 interface Bar {
   lines: number;
-  /** It changes as the video plays, so it is a blurred copy rather than a blank. */
-  blurred: boolean;
+  /** It changes as the video plays, as a blurred copy does and a wall does not. */
+  playing: boolean;
+  /** It is a bar whatever lies opposite. */
+  certain: boolean;
 }
 
-const NO_BAR: Bar = { lines: 0, blurred: false };
-
-/** The deepest bar on one side. */
-function findBar(frames: Grey[], side: Side): Bar {
+/** Every strip along one side that could be a bar, the deepest first. */
+function findBars(frames: Grey[], side: Side): Bar[] {
   const step = Math.ceil(frames.length / SURVEY_FRAMES);
   const survey = frames.filter((_, i) => i % step === step >> 1);
-  const looks: LineLook[] = [];
+  const glance = [survey[survey.length >> 1]];
   const sum = { detailed: 0, changing: 0, alive: 0 };
   const deepest = side.lines * (1 - MIN_PICTURE_SHARE) - SEAM_WIDTH;
-  let bar = NO_BAR;
+  const bars: Bar[] = [];
   for (let line = 0; line < deepest && sum.alive < MAX_ALIVE_LINES; line++) {
-    const look = lookAlong(survey, side, line);
-    looks.push(look);
-    sum.detailed += look.detailed;
-    sum.changing += look.changing;
-    sum.alive += look.alive;
+    if (line % SURVEY_LINE_STEP === 0) {
+      const look = lookAlong(survey, side, line);
+      sum.detailed += SURVEY_LINE_STEP * look.detailed;
+      sum.changing += SURVEY_LINE_STEP * look.changing;
+      sum.alive += SURVEY_LINE_STEP * look.alive;
+    }
     if (line < MIN_BAR_LINES - SEAM_WIDTH || sum.detailed > MAX_DETAILED * line) continue;
-    if (seamShare(survey.slice(0, 2), side, line, 16) < 0.1) continue;
+    // One frame rules out nearly every line.
+    if (seamShare(glance, side, line) < MIN_SEAM.blank / 2) continue;
+    const seam = seamShare(survey, side, line);
+    if (seam < MIN_SEAM.blank) continue;
     const blank = isBlank(survey, side, line - 1);
-    const seam = seamShare(survey, side, line, SEAM_POINTS);
-    if (seam < (blank ? MIN_SEAM.blank : MIN_SEAM.blurred)) continue;
-    if (!blank && sum.changing < 0.02 * line) continue;
-    if (lookAlong(frames, side, line - 1).alive > MAX_CROSSED) continue;
-    bar = { lines: line + SEAM_WIDTH, blurred: !blank };
+    if (!blank && (seam < MIN_SEAM.blurred || sum.alive > MAX_ALIVE_IN_BLUR)) continue;
+    if (lookAlong(frames, side, line - 1).detailed > MAX_CROSSED) continue;
+    const playing = sum.changing > MIN_PLAYING * line;
+    const certain = blank || (playing && seam > MIN_SEAM.alone);
+    bars.unshift({ lines: line + SEAM_WIDTH, playing, certain });
   }
-  return bar;
+  return bars;
 }
 
 /** Whether nearly all of a line is one grey in every frame, as no filmed wall is. */
@@ -126,7 +134,7 @@ function isBlank(frames: Grey[], side: Side, line: number): boolean {
   let [same, count] = [0, 0];
   for (const { data } of frames) {
     for (let k = 0; k < side.length; k += step, count++) {
-      if (Math.abs(data[first + k * side.along] - grey) <= 2) same++;
+      if (Math.abs(data[first + k * side.along] - grey) <= BLANK_LEVELS) same++;
     }
   }
   return same >= 0.9 * count;
@@ -135,30 +143,35 @@ function isBlank(frames: Grey[], side: Side, line: number): boolean {
 /** How many lines to drop before and after the picture, on the axis that `side` starts. */
 function findBarPair(frames: Grey[], side: Side): [number, number] {
   const start = side.start + (side.lines - 1) * side.inwards;
-  const near = findBar(frames, side);
-  const far = findBar(frames, { ...side, start, inwards: -side.inwards });
-  return near.lines + far.lines > side.lines * (1 - MIN_PICTURE_SHARE)
-    ? [0, 0]
-    : [near.lines, far.lines];
+  const near = findBars(frames, side);
+  const far = findBars(frames, { ...side, start, inwards: -side.inwards });
+  const blurredPair = near.length > 0 && far.length > 0 && (near[0].playing || far[0].playing);
+  const depth = (bars: Bar[]) => bars.find(bar => blurredPair || bar.certain)?.lines ?? 0;
+  const leavesPicture = depth(near) + depth(far) <= side.lines * (1 - MIN_PICTURE_SHARE);
+  return leavesPicture ? [depth(near), depth(far)] : [0, 0];
 }
 
 /** The frames' picture without its bars, in frame space. */
 export async function findPicture(frames: Grey[], pacer: Pacer): Promise<Rect> {
   const stride = frames[0].w;
-  let { w, h } = frames[0];
-  let [x, y] = [0, 0];
-  for (let round = 0, area = 0; round < 2 && area !== w * h; round++) {
-    area = w * h;
+  const rect = { x: 0, y: 0, w: stride, h: frames[0].h };
+
+  /** Tells whether it found any bar. */
+  async function trim(from: 'x' | 'y'): Promise<boolean> {
     if (pacer.due()) await pacer.rest();
-    const rows = { start: y * stride + x, inwards: stride, along: 1, lines: h, length: w };
-    const [top, bottom] = findBarPair(frames, rows);
-    y += top;
-    h -= top + bottom;
-    if (pacer.due()) await pacer.rest();
-    const columns = { start: y * stride + x, inwards: 1, along: stride, lines: w, length: h };
-    const [left, right] = findBarPair(frames, columns);
-    x += left;
-    w -= left + right;
+    const start = rect.y * stride + rect.x;
+    const side: Side =
+      from === 'y'
+        ? { start, inwards: stride, along: 1, lines: rect.h, length: rect.w }
+        : { start, inwards: 1, along: stride, lines: rect.w, length: rect.h };
+    const [before, after] = findBarPair(frames, side);
+    rect[from] += before;
+    rect[from === 'y' ? 'h' : 'w'] -= before + after;
+    return before + after > 0;
   }
-  return toFrameSpace({ x, y, w, h }, frames[0], WHOLE_FRAME);
+
+  await trim('y');
+  // An inset's top and bottom may show as seams only once its sides are known.
+  if (await trim('x')) await trim('y');
+  return toFrameSpace(rect, frames[0], WHOLE_FRAME);
 }

@@ -14,8 +14,8 @@ export interface Shot {
 export type Moment = readonly [Shot, Shot];
 
 /** In pixels: 160 × 90 and 320 × 180 for a 16:9 video. */
-export const COARSE_AREA = 14_400;
-const FINE_AREA = 4 * COARSE_AREA;
+const COARSE_AREA = 14_400;
+export const FINE_RATIO = 4;
 /** Bounds the work and the memory, whatever the clip's length. */
 const MAX_MOMENTS = 40;
 /** Just under three frames at 30 fps. Over one frame, a slow limb moves too little to show. */
@@ -23,7 +23,19 @@ const PAIR_GAP_MS = 95;
 /** Phones write a keyframe every second or two, so a shorter seek would decode frames again. */
 const SEEK_BEYOND_MS = 2500;
 
-/** Samples the clip evenly from its first frame to its last, in ascending order. */
+/** A dancer who films alone is at the phone within this time of the clip's start and end. */
+export const AT_PHONE_WITHIN_MS = 2500;
+
+/** Even times from 0 to `lastMs`. Where they are sparse, the walk to the phone gets some of its own. */
+function momentTimes(lastMs: number): number[] {
+  const gaps = Math.min(MAX_MOMENTS - 1, Math.ceil(lastMs / (2 * PAIR_GAP_MS)));
+  const even = Array.from({ length: gaps + 1 }, (_, k) => k && (k * lastMs) / gaps);
+  if (lastMs <= gaps * AT_PHONE_WITHIN_MS) return even;
+  const atPhone = [0.4, 0.8].map(share => share * AT_PHONE_WITHIN_MS);
+  return [...even, ...atPhone, ...atPhone.map(tMs => lastMs - tMs)].sort((a, b) => a - b);
+}
+
+/** Samples the clip from its first frame to its last, in ascending order. */
 export async function sampleClip(
   reader: FrameReader,
   video: VideoInfo,
@@ -37,17 +49,19 @@ export async function sampleClip(
     if (tMs === null) return null;
     heldMs = tMs;
     const coarse = await readGrey(reader, video, WHOLE_FRAME, COARSE_AREA);
-    return { tMs, coarse, fine: await readGrey(reader, video, WHOLE_FRAME, FINE_AREA) };
+    return {
+      tMs,
+      coarse,
+      fine: await readGrey(reader, video, WHOLE_FRAME, FINE_RATIO * COARSE_AREA),
+    };
   }
 
-  const lastMs = Math.max(0, video.durationMs - PAIR_GAP_MS - 3000 / video.fps);
-  const gaps = Math.min(MAX_MOMENTS - 1, Math.ceil(lastMs / (2 * PAIR_GAP_MS)));
+  // The sound may outlast the picture by a frame or two.
+  const endMs = Math.max(0, video.durationMs - (2 * 1000) / video.fps);
   const moments: Moment[] = [];
-  for (let k = 0; k <= gaps; k++) {
-    const first = await shoot(k && (k * lastMs) / gaps);
-    const second =
-      first &&
-      (await shoot(Math.min(first.tMs + PAIR_GAP_MS, video.durationMs - 1500 / video.fps)));
+  for (const tMs of momentTimes(Math.max(0, endMs - PAIR_GAP_MS))) {
+    const first = await shoot(tMs);
+    const second = first && (await shoot(Math.min(first.tMs + PAIR_GAP_MS, endMs)));
     if (!first || !second) break;
     moments.push([first, second]);
   }
