@@ -16,10 +16,12 @@ const english = new Map(flatten(en));
 const chinese = new Map(flatten(zhHans));
 const keys = [...english.keys()];
 
+/** The app's source, without its comments. */
 const code = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })
   .filter(file => /\.tsx?$/.test(file) && !/^locales.(en|zh-Hans)/.test(file))
   .map(file => readFileSync(join(SOURCE, file), 'utf8'))
-  .join('\n');
+  .join('\n')
+  .replace(/^\s*(\/\/|\/?\*).*$/gm, '');
 const words = new Set(code.match(/[\w-]+/g)?.flatMap(word => [word, ...word.split('-')]));
 
 /** Every quoted key in the code, such as 'home.title' or `home.hints.${kind}`. */

@@ -1,7 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { button, expect } from './app';
 
 interface Switches {
-  outcome?: 'Succeeds' | 'Pending' | 'Cancelled' | 'Fails' | 'Times out';
+  outcome?: 'Success' | 'Pending' | 'Cancel' | 'Error' | 'Timeout';
   term?: '10 s' | '1 min' | 'Full period';
   offline?: boolean;
   boughtElsewhere?: boolean;
@@ -10,8 +11,9 @@ interface Switches {
 /** Sets the test store's switches, on the Paywall or in Settings. */
 export async function setTestStore(page: Page, switches: Switches): Promise<void> {
   const { outcome, term, offline, boughtElsewhere } = switches;
-  for (const name of [outcome, term]) {
-    if (name) await page.getByRole('radio', { name, exact: true }).click();
+  for (const [group, name] of Object.entries({ Purchase: outcome, 'Pro expires after': term })) {
+    if (name)
+      await page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click();
   }
   const toggles = { 'Store offline': offline, 'Bought on another device': boughtElsewhere };
   for (const [name, on] of Object.entries(toggles)) {
@@ -21,17 +23,16 @@ export async function setTestStore(page: Page, switches: Switches): Promise<void
 
 /** Buys Pro on the open Paywall, and waits for it to close. */
 export async function subscribe(page: Page, switches: Switches = {}): Promise<void> {
-  const button = page.getByRole('button', { name: 'Subscribe' });
-  await expect(button).toBeEnabled();
+  await expect(button(page, 'Subscribe')).toBeEnabled();
   await setTestStore(page, switches);
-  await button.click();
-  await expect(button).toBeHidden();
+  await button(page, 'Subscribe').click();
+  await expect(button(page, 'Subscribe')).toBeHidden();
 }
 
 /** Buys Pro by way of Settings. Starts and ends on Home. */
 export async function buyPro(page: Page, switches: Switches = {}): Promise<void> {
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Get Pro' }).click();
+  await button(page, 'Settings').click();
+  await button(page, 'Get Pro').click();
   await subscribe(page, switches);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await button(page, 'Back').click();
 }

@@ -37,9 +37,9 @@ export function Checkout({
       )}
       {plan && !outcome && (
         <AppText variant="note" color={colors.soft} centred>
-          {testStore
-            ? t('pro.test.title')
-            : t('pro.renews', { price: t(`pro.price.${plan.period}`, { price: plan.price }) })}
+          {t(testStore ? 'pro.test.price' : 'pro.renews', {
+            price: t(`pro.price.${plan.period}`, { price: plan.price }),
+          })}
         </AppText>
       )}
       <View style={styles.buttons}>

@@ -12,7 +12,7 @@ import { Icon, type IconName } from '../Icon';
 
 const FEATURES: readonly { id: ProFeature; icon: IconName }[] = [
   { id: 'ghost', icon: 'layers' },
-  { id: 'autoZoom', icon: 'm:image-filter-center-focus' },
+  { id: 'autoZoom', icon: 'm:focus-auto' },
   { id: 'zoom', icon: 'zoom-in' },
   { id: 'targets', icon: 'users' },
 ];

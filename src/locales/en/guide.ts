@@ -17,12 +17,14 @@ export const guide = {
         text: 'In Track, draw a box round a dancer and the view follows them. Focus shows only that dancer. If the box flashes, draw it again.',
       },
       {
-        name: 'Ghost and Auto-Zoom, with Pro',
-        text: 'Ghost lays B over A: slide to blend them, and drag or pinch B into place. Auto-Zoom keeps both dancers the same size as they move.',
+        name: 'Ghost and Auto-Zoom',
+        text: 'With Pro, Ghost lays B over A: slide to blend them, and drag or pinch B into place. Auto-Zoom keeps both dancers the same size as they move.',
       },
     ],
     tips: [
       'Play the music out loud when you film, so that Sync can hear it.',
+      'When the music repeats, Sync offers each place that fits. Step through them and keep the one where the moves agree.',
+      'Under More, Step and loop goes through a move frame by frame, and Replace B swaps in your next take.',
       'In a formation, draw the box at a moment when your dancer stands clear of the others.',
       'Tap the video to hide every control, then record your screen for a clean comparison clip.',
     ],
@@ -40,7 +42,7 @@ export const guide = {
       },
       {
         name: 'Keep it as a slot',
-        text: '+ Slot saves the section, up to {{slots}} for a video. Tap a slot to loop it; hold it to rename or delete it.',
+        text: 'Tap + Slot to save the section, up to {{slots}} for a video. Tap a slot to loop it; hold it to rename or delete it.',
       },
     ],
     tips: [
@@ -53,7 +55,7 @@ export const guide = {
     steps: [
       {
         name: 'Open the camera',
-        text: 'In Learn, tap the camera button, and allow the camera and the microphone.',
+        text: 'In Learn, tap Camera, and allow the camera and the microphone.',
       },
       {
         name: 'Place the preview',
@@ -77,7 +79,7 @@ export const guide = {
         text: 'Your sync, framing and slots are kept as you go. Reopen a session from Home, hold it to rename it, or swipe to delete it.',
       },
       {
-        name: 'Only your camera clip is saved',
+        name: 'Only your clip is saved',
         text: 'A follow-along goes to your photo library, or to Downloads in a browser. The reference is not merged into it. Leaving the app while recording saves what you have so far.',
       },
       {

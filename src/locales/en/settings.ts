@@ -7,7 +7,7 @@ export const settings = {
   language: 'Language',
   languages: { system: 'Follow System', en: 'English', 'zh-Hans': '简体中文' },
   autoTips: 'Auto-tips',
-  autoTipsDetail: 'One tip on your first visit to a screen',
+  autoTipsDetail: 'Shown once on each screen',
   countdown: 'Countdown',
   countdownDetail: 'Before a follow-along recording',
   manage: 'Manage Subscription',

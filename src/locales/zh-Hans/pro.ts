@@ -5,10 +5,10 @@ export const pro: typeof english = {
   close: '关闭',
   pitch: '每个细节都抠到位',
   features: {
-    ghost: { name: '叠影', about: '把你的视频叠在原版上，差别一眼看清。' },
-    autoZoom: { name: '智能自动缩放', about: '人再小、走位再远，也一直看得清。' },
+    ghost: { name: '叠影', about: '叠在原版上，差别一眼看清。' },
+    autoZoom: { name: '智能自动缩放', about: '走位再远，也一直看得清。' },
     zoom: { name: '放大到 {{zoom}}×', about: '手位、脚步和后排都能拉近看。' },
-    targets: { name: '增强跟踪', about: '两段视频各跟一人，跟丢了自动找回。' },
+    targets: { name: '增强跟踪', about: '两边各跟一人，跟丢自动找回。' },
   },
   upgrades: '今后新增的 Pro 功能也都包含在内。',
   plan: '订阅方案',
@@ -33,6 +33,7 @@ export const pro: typeof english = {
   },
   test: {
     title: '测试商店：不会扣款',
+    price: '{{price}} · 测试商店不会扣款',
     outcome: '购买结果',
     outcomes: {
       succeeds: '成功',
