@@ -47,7 +47,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <View style={layout.stack}>
           <Plans offerings={offerings} disabled={call.busy} />
           <AppText variant="note" color={colors.muted} style={page.smallPrint}>
-            {t('pro.upgrades')} {t('pro.renewal')}
+            {t('pro.smallPrint')}
           </AppText>
         </View>
       </CardPair>

@@ -8,7 +8,6 @@ export const pro = {
     zoom: { name: 'Zoom to {{zoom}}×', about: 'Get close to hands and feet.' },
     targets: { name: 'Enhanced tracking', about: 'Two dancers, found again if lost.' },
   },
-  upgrades: 'Future Pro tools are included.',
   plan: 'Plan',
   plans: { year: 'Yearly', month: 'Monthly' },
   price: { year: '{{price}} a year', month: '{{price}} a month' },
@@ -16,8 +15,8 @@ export const pro = {
   subscribe: 'Subscribe',
   restore: 'Restore',
   waiting: 'Waiting for the store',
-  renewal:
-    'Your store account is charged when you confirm. The subscription renews automatically, for the same period and price, unless you cancel at least 24 hours before the period ends. Manage or cancel it in Settings, under Manage Subscription.',
+  smallPrint:
+    'Future Pro tools are included. Your store account is charged when you confirm. The subscription renews automatically, for the same period and price, unless you cancel at least 24 hours before the period ends. Manage or cancel it in Settings, under Manage Subscription.',
   terms: 'Terms',
   privacy: 'Privacy',
   noBrowser: 'Couldn’t open a browser. The terms are at {{url}}',

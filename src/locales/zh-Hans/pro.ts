@@ -10,7 +10,6 @@ export const pro: typeof english = {
     zoom: { name: '放大到 {{zoom}}×', about: '手位、脚步和后排都能拉近看。' },
     targets: { name: '增强跟踪', about: '两边各跟一人，跟丢自动找回。' },
   },
-  upgrades: '今后新增的 Pro 功能也都包含在内。',
   plan: '订阅方案',
   plans: { year: '包年', month: '包月' },
   price: { year: '每年 {{price}}', month: '每月 {{price}}' },
@@ -18,8 +17,8 @@ export const pro: typeof english = {
   subscribe: '订阅',
   restore: '恢复购买',
   waiting: '正在等待商店响应',
-  renewal:
-    '确认购买后将从你的商店账户扣款。除非在当前周期结束前至少 24 小时取消，订阅会按相同的周期和价格自动续订。可在「设置」的「管理订阅」里管理或取消。',
+  smallPrint:
+    '今后新增的 Pro 功能也都包含在内。确认购买后将从你的商店账户扣款。除非在当前周期结束前至少 24 小时取消，订阅会按相同的周期和价格自动续订。可在「设置」的「管理订阅」里管理或取消。',
   terms: '使用条款',
   privacy: '隐私',
   noBrowser: '无法打开浏览器。条款网址：{{url}}',

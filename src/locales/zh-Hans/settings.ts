@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: '设置',
   getPro: '升级 Pro',
-  proOffer: '叠影、智能自动缩放、增强跟踪',
+  proOffer: '叠影、自动缩放、增强跟踪',
   proActive: 'Pro 已开通',
   proThanks: '全部功能已解锁，离线也能用',
   language: '语言',
