@@ -1,6 +1,8 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { fonts } from '../constants/theme';
@@ -14,8 +16,8 @@ export type StartupState = 'loading' | 'ready' | 'otherTab' | 'newerData' | 'unr
 
 async function loadStoredData(): Promise<StartupState> {
   await loadSettings();
-  if (!(await claimStorage())) return 'otherTab';
   try {
+    if (!(await claimStorage())) return 'otherTab';
     await loadSessions();
     await startEntitlement();
     return 'ready';
@@ -30,6 +32,8 @@ export function useStartup(): { state: StartupState; retry(): void } {
     [fonts.regular]: Inter_400Regular,
     [fonts.semibold]: Inter_600SemiBold,
     [fonts.bold]: Inter_700Bold,
+    Feather,
+    MaterialDesignIcons,
   });
   useEffect(() => void loadStoredData().then(setState), []);
   return { state: fontsLoaded || fontError ? state : 'loading', retry: restart };

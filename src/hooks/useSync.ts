@@ -46,7 +46,8 @@ export function useSync(sessionId: string, a: VideoRef, b: VideoRef, transport: 
     const overlap = overlapOf(a.durationMs, b.durationMs, offsetMs);
     const atMs = transport.positionMs();
     if (overlap && (atMs < overlap.inMs || atMs > overlap.outMs - WATCHABLE_MS)) {
-      transport.seek(overlap.inMs);
+      // A rests in the middle of a frame, which must not fall before B begins.
+      transport.seek(overlap.inMs + 500 / a.fps);
     }
   }
 
