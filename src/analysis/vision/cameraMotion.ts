@@ -1,4 +1,4 @@
-import { quantile, SPARSE_STEP, type Grey } from './grey';
+import { quantile, type Grey } from './grey';
 
 /**
  * How the scenery moves from one image to another. The pixel that is (x, y) from the centre moves
@@ -28,6 +28,8 @@ export const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1
 
 /** One landmark a tile spreads them evenly, so that a dancer's many edges cannot outvote the room. */
 const TILES = 220;
+/** A prime, so that the pixels that tell the exposure do not line up with the rows. */
+const GAIN_STEP = 149;
 const MIN_GRADIENT = 6;
 const MIN_LANDMARKS = 12;
 const NOISE_LEVELS = 4;
@@ -38,10 +40,13 @@ const STILL_SHARE = 0.75;
 const SCENERY_SHARE = 0.65;
 /** A landmark that is further off than this, in grey levels, counts as simply wrong. */
 const MISMATCH_LEVELS = 20;
+/** In pixels, sideways. Cameras tilt less than they pan, so it is half that up and down. */
 const SEARCH_RADIUS = 12;
+/** In grey levels a landmark for each pixel of shift, so that a plain scene counts as still. */
+const SHIFT_COST = 1 / 8;
 const SEARCH_LANDMARKS = 60;
 /** How far a landmark may be from its place and still pull, in pixels, in each round of the fit. */
-const FIT_REACHES = [1.5, 1, 0.6, 0.4, 0.3];
+const FIT_REACHES = [2, 1.5, 1, 0.7, 0.5, 0.4, 0.3];
 /** A fit has settled when a round moves the picture by less than this many pixels. */
 const SETTLED = 0.03;
 /** Holds a parameter that the scene leaves open, such as a slide along stripes. */
@@ -85,11 +90,15 @@ export function travelOf(motion: CameraMotion, { w, h }: Grey): number {
   return Math.hypot(motion.dx, motion.dy) + Math.hypot(motion.zoom, motion.turn) * radius;
 }
 
-function gainBetween(from: Grey, to: Grey): number {
+/** The change of exposure, once `motion` has lined the images up. */
+function gainBetween(from: Grey, to: Grey, motion: CameraMotion): number {
+  const { w, h, data } = from;
   const ratios: number[] = [];
-  const step = 3 * SPARSE_STEP;
-  for (let i = 0; i < from.data.length; i += step) ratios.push(to.data[i] / (from.data[i] || 1));
-  return quantile(ratios, 0.5) || 1;
+  for (let i = 0; i < data.length; i += GAIN_STEP) {
+    const ratio = movedLevel(to, motion, (i % w) - w / 2, Math.floor(i / w) - h / 2) / data[i];
+    if (Number.isFinite(ratio)) ratios.push(ratio);
+  }
+  return motion.gain * quantile(ratios, 0.5) || 1;
 }
 
 function stillShare(landmarks: Landmark[], { data }: Grey, gain: number): number {
@@ -101,7 +110,7 @@ function stillShare(landmarks: Landmark[], { data }: Grey, gain: number): number
   return still / landmarks.length;
 }
 
-/** The whole-pixel shift that fits best. Near ones are tried first, and win a tie. */
+/** The whole-pixel shift that fits best. */
 function searchShift(landmarks: Landmark[], { w, data }: Grey, gain: number): CameraMotion {
   const step = Math.ceil(landmarks.length / SEARCH_LANDMARKS);
   const sample = landmarks.filter((_, i) => i % step === 0);
@@ -113,7 +122,7 @@ function searchShift(landmarks: Landmark[], { w, data }: Grey, gain: number): Ca
   let lowest = Infinity;
   for (const { dx, dy, distance } of SHIFTS) {
     const offset = dy * w + dx;
-    let cost = (distance * count) / 8;
+    let cost = SHIFT_COST * distance * count;
     for (let k = 0; k < count && cost < lowest; k++) {
       const i = indices[k] + offset;
       const error = i < 0 || i > last ? MISMATCH_LEVELS : data[i] - levels[k];
@@ -130,7 +139,7 @@ function searchShift(landmarks: Landmark[], { w, data }: Grey, gain: number): Ca
 }
 
 const SPAN = 2 * SEARCH_RADIUS + 1;
-/** Every other shift of a disc, as on a chessboard: the fit makes up the last pixel. */
+/** Every other shift, as on a chessboard, the nearest first. The fit makes up the last pixel. */
 const SHIFTS = Array.from({ length: SPAN * SPAN }, (_, i) => {
   const dx = (i % SPAN) - SEARCH_RADIUS;
   const dy = Math.floor(i / SPAN) - SEARCH_RADIUS;
@@ -233,7 +242,7 @@ export function estimateCameraMotion(
   to: Grey,
   guess?: CameraMotion,
 ): CameraMotion {
-  const gain = gainBetween(from, to);
+  const gain = gainBetween(from, to, guess ?? NO_MOTION);
   if (landmarks.length < MIN_LANDMARKS || stillShare(landmarks, to, gain) > STILL_SHARE) {
     return { ...NO_MOTION, gain };
   }
@@ -246,5 +255,6 @@ export function estimateCameraMotion(
     motion.turn += turn;
     if (travelOf({ ...motion, dx, dy, zoom, turn }, to) < SETTLED) break;
   }
+  motion.gain = gainBetween(from, to, motion);
   return { ...motion, misfit: misfitOf(landmarks, to, motion) };
 }

@@ -20,7 +20,7 @@ const SHARPNESS = 3;
 /** Pixels of misalignment that are forgiven: some always, and more for parallax as the camera moves. */
 const BASE_SLACK = 0.3;
 const SLACK_PER_TRAVEL = 0.2;
-const SLACK_PER_MISFIT = 0.8;
+const SLACK_PER_MISFIT = 0.9;
 const MAX_SLACK = 3;
 /** Keeps a few stark pixels from outweighing a whole faint body. */
 const MAX_WEIGHT = 2;

@@ -11,7 +11,7 @@ export interface Grey {
 /** Leaves a sliver of a video enough pixels for the filters' borders. */
 const MIN_SIDE = 16;
 /** A prime, so that a sparse sample does not line up with the rows. */
-export const SPARSE_STEP = 37;
+const SPARSE_STEP = 37;
 
 /** Reads `rect` of the held frame into about `area` square pixels. */
 export async function readGrey(

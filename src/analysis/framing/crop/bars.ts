@@ -54,9 +54,11 @@ function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
   const step = Math.ceil(length / SURVEY_POINTS);
   let [detailed, changing, alive, count] = [0, 0, 0, 0];
   let before = frames[frames.length - 1].data;
-  for (const { data } of frames) {
-    let i = side.start + line * inwards + (1 + (line % step)) * along;
-    for (let k = 1 + (line % step); k < length - 1; k += step, i += step * along, count++) {
+  for (const [n, { data }] of frames.entries()) {
+    // Each line and frame starts at another pixel, so that no column escapes.
+    const first = 1 + ((line + n) % step);
+    let i = side.start + line * inwards + first * along;
+    for (let k = first; k < length - 1; k += step, i += step * along, count++) {
       const level = data[i];
       const bend = data[i - along] + data[i + along] - 2 * level;
       const change = level - before[i];

@@ -1,37 +1,52 @@
 import type { Pacer } from '../../pacer';
-import { estimateCameraMotion, findLandmarks, type CameraMotion } from '../../vision/cameraMotion';
-import { changeThreshold, movedEdges, type Marks } from '../../vision/change';
+import {
+  estimateCameraMotion,
+  findLandmarks,
+  NO_MOTION,
+  type CameraMotion,
+} from '../../vision/cameraMotion';
+import { changeThreshold, movedEdges } from '../../vision/change';
 import type { Grey } from '../../vision/grey';
+import type { Dot } from '../../vision/profile';
 
-/** An edge of the first frame is at least this many thresholds steep. */
+/** Several frames have to agree, so each may be judged by a lower threshold than the crop's. */
+const THRESHOLD_SHARE = 0.7;
+/** An edge that belongs to the first frame is at least this many thresholds steep there. */
 const OWN_EDGE = 1.5;
-const THRESHOLD_SHARE = 0.8;
+/** A frame that misfits the first by this many pixels has half a vote. */
+const HALF_VOTE_MISFIT = 0.3;
 
-function followedBy(a: CameraMotion, b: CameraMotion): CameraMotion {
-  const { dx, dy, zoom, turn } = b;
+/** Near enough for a first guess, as both are small. */
+function followedBy(a: CameraMotion, { dx, dy, zoom, turn }: CameraMotion): CameraMotion {
   return { ...a, dx: a.dx + dx, dy: a.dy + dy, zoom: a.zoom + zoom, turn: a.turn + turn };
 }
 
 /**
- * The edges of the first frame that do not stay with the room. Each weighs the share of the later
+ * The edges of the first frame that do not stay with the room. Each weighs by the share of the later
  * frames in which it has gone, so scenery that a dancer only passes in front of weighs little.
  */
-export async function movingOutline([key, ...later]: Grey[], pacer: Pacer): Promise<Marks> {
-  const { w, data } = key;
-  const threshold = THRESHOLD_SHARE * changeThreshold(key);
-  const landmarks = findLandmarks(key);
+export async function movingOutline(frames: Grey[], pacer: Pacer): Promise<Dot[]> {
+  const [first] = frames;
+  const { w, data } = first;
+  const threshold = THRESHOLD_SHARE * changeThreshold(first);
+  const landmarks = findLandmarks(first);
   const votes = new Map<number, number>();
-  let motion: CameraMotion | undefined;
-  for (const [k, frame] of later.entries()) {
+  let allVotes = 0;
+  let motion = NO_MOTION;
+  for (let k = 1; k < frames.length; k++) {
     if (pacer.due()) await pacer.rest();
-    const before = later[k - 1];
-    const guess =
-      motion && followedBy(motion, estimateCameraMotion(before, findLandmarks(before), frame));
-    motion = estimateCameraMotion(key, landmarks, frame, guess);
-    for (const i of movedEdges(key, frame, motion, threshold).indices) {
+    const step = estimateCameraMotion(frames[k - 1], findLandmarks(frames[k - 1]), frames[k]);
+    motion = estimateCameraMotion(first, landmarks, frames[k], followedBy(motion, step));
+    const vote = 1 / (1 + (motion.misfit / HALF_VOTE_MISFIT) ** 2);
+    allVotes += vote;
+    for (const i of movedEdges(first, frames[k], motion, threshold).indices) {
       const steepness = Math.abs(data[i + 1] - data[i - 1]) + Math.abs(data[i + w] - data[i - w]);
-      if (steepness >= OWN_EDGE * threshold) votes.set(i, (votes.get(i) ?? 0) + 1 / later.length);
+      if (vote > 0 && steepness >= OWN_EDGE * threshold) votes.set(i, (votes.get(i) ?? 0) + vote);
     }
   }
-  return { indices: [...votes.keys()], weights: [...votes.values()] };
+  return Array.from(votes, ([i, count]) => ({
+    x: i % w,
+    y: Math.floor(i / w),
+    weight: (count / allVotes) ** 2,
+  }));
 }
