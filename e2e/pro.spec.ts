@@ -58,9 +58,15 @@ test('acceptance 7: Ghost asks for Pro, opens after a purchase, and its slider b
   await expect(opacitySlider(page)).toBeVisible();
   await expect(ghostLock(page)).toBeHidden();
   expect(await panesOverlap(page)).toBe(true);
-  const mostlyA = await blendAt(page, 0);
-  const mostlyB = await blendAt(page, 1);
-  const even = await blendAt(page, 0.5);
+  let mostlyA: number[], mostlyB: number[], even: number[];
+  // The smart crops arrive in their own time, so take the three pictures while nothing else moves.
+  await expect(async () => {
+    mostlyA = await blendAt(page, 0);
+    mostlyB = await blendAt(page, 1);
+    even = await blendAt(page, 0.5);
+    const drift = difference(mostlyA, await blendAt(page, 0));
+    expect(drift).toBeLessThan(0.5);
+  }).toPass();
   const range = difference(mostlyA, mostlyB);
   expect(range).toBeGreaterThan(8);
   const halfway = mostlyA.map((value, index) => (value + mostlyB[index]) / 2);
