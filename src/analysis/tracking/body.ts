@@ -10,11 +10,19 @@ export interface Body {
   /** The box's usual width, and its usual longer side. Both change slowly. */
   width: number;
   size: number;
+  stature: number;
 }
 
 export function bodyIn(box: Edges): Body {
   const width = box.right - box.left;
-  return { box, axis: box.left + width / 2, speed: 0, width, size: longerSide(box) };
+  return {
+    box,
+    axis: box.left + width / 2,
+    speed: 0,
+    width,
+    size: longerSide(box),
+    stature: longerSide(box),
+  };
 }
 
 export function mapBody(transform: Transform, body: Body): Body {
@@ -24,6 +32,7 @@ export function mapBody(transform: Transform, body: Body): Body {
     axis: x + scale * body.axis,
     speed: scale * body.speed,
     width: scale * body.width,
+    stature: scale * body.stature,
     size: scale * body.size,
   };
 }

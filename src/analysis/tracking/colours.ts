@@ -24,6 +24,31 @@ export class Palette {
   /** `mixing` is how far a colour seen at one height is expected at the others too. */
   constructor(private readonly mixing: number) {}
 
+  /** Spreads each bin's share a little to the bins of similar colours. */
+  blur(amount: number): void {
+    const { mass } = this;
+    for (const [stride, count] of [
+      [1, 9],
+      [9, 9],
+      [81, 16],
+    ]) {
+      const old = mass.slice();
+      for (let i = 0; i < old.length; i++) {
+        if (old[i] === 0) continue;
+        const at = Math.floor(i / stride) % count;
+        const part = old[i] * amount;
+        if (at > 0) {
+          mass[i - stride] += part;
+          mass[i] -= part;
+        }
+        if (at < count - 1) {
+          mass[i + stride] += part;
+          mass[i] -= part;
+        }
+      }
+    }
+  }
+
   share(band: number, bin: number): number {
     const { mass, mixing } = this;
     return (

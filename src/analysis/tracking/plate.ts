@@ -7,20 +7,27 @@ import { CELLS, COLUMNS, holds, IDENTITY, ROWS, type Edges, type Transform } fro
 import type { Tones } from './tones';
 
 /** Shadows change brightness more than colour, so it counts less. */
-const LUMA_WEIGHT = 0.3;
+const LUMA_WEIGHT = 0.33;
 /** The least squared distance that counts as one unit: what compression alone does. */
-const MIN_SPREAD = 8;
-const FIRST_SPREAD = 20;
+const MIN_SPREAD = 7.5;
+const FIRST_SPREAD = 18;
 /** An edge shimmers by about this share of its squared step, as alignment is never exact. */
-const EDGE_SPREAD = 0.02;
+const EDGE_SPREAD = 0.0088;
 /** Within this many spreads, a colour votes for the cell's colour; beyond, against. */
-const SAME_COLOUR = 6;
+const SAME_COLOUR = 2.1;
 /** Votes that a cell can hold, and so the frames that it takes to replace its colour. */
 const MAX_VOTES = 12;
 /** A cell with this many votes is trusted by half. */
-const HALF_TRUST = 1;
-const MIN_RATE = 0.12;
-const SPREAD_RATE = 0.08;
+const HALF_TRUST = 0.68;
+const MIN_RATE = 0.09;
+const SPREAD_RATE = 0.065;
+const SHADE_DARKER = 0.32;
+const SHADE_LIGHTER = 0.088;
+const SHADE_CHROMA = 150;
+const STILL_RATE = 0.19;
+const STILL_LIM = 62;
+const CLEAN_RATE = 0.47;
+const CLEAN_POW = 2.4;
 const LANDMARK_TILE = 4;
 const EXPOSURE_STEP = 5;
 /** A cell this far off the exposure fit shows something new. In steady levels. */
@@ -36,6 +43,9 @@ export class Plate {
   /** From `compare`: each cell's squared distance from the plate, in spreads. */
   private readonly distance = new Float32Array(CELLS);
   /** From `compare`: how far each cell is known (0–1), and that times how well it matches. */
+  still = new Float32Array(CELLS);
+  private clean = new Float32Array(CELLS);
+  private last = new Float32Array(CELLS);
   readonly trust = new Float32Array(CELLS);
   readonly match = new Float32Array(CELLS);
 
@@ -43,6 +53,12 @@ export class Plate {
     const { y: plateY, u: plateU, v: plateV, spread, votes, distance, trust, match } = this;
     for (let row = area.top; row < area.bottom; row++) {
       for (let i = row * COLUMNS + area.left, end = row * COLUMNS + area.right; i < end; i++) {
+        const now = luma[y[i]];
+        const step = now - this.last[i];
+        this.last[i] = now;
+        this.still[i] =
+          (this.still[i] + STILL_RATE * (1 - this.still[i])) *
+          (step * step < STILL_LIM ? 1 : STILL_LIM / (step * step));
         const held = votes[i];
         if (held === 0) {
           trust[i] = match[i] = 0;
@@ -52,13 +68,31 @@ export class Plate {
         const du = chroma[u[i]] - plateU[i];
         const dv = chroma[v[i]] - plateV[i];
         const apart = (LUMA_WEIGHT * dy * dy + du * du + dv * dv) / spread[i];
-        const known = held / (held + HALF_TRUST);
+        const known = (this.clean[i] * held) / (held + HALF_TRUST);
         const falloff = 1 + apart * (0.5 + apart * apart * 0.06);
         distance[i] = apart;
         trust[i] = known;
         match[i] = known / (falloff * falloff);
       }
     }
+  }
+
+  activity(area: Edges): number {
+    let [sum, n] = [0, 0];
+    for (let row = area.top; row < area.bottom; row++)
+      for (let i = row * COLUMNS + area.left, end = row * COLUMNS + area.right; i < end; i++, n++)
+        sum += (1 - this.still[i]) ** 2;
+    return n ? sum / n : 1;
+  }
+
+  shading({ y, u, v }: Picture, i: number, { luma, chroma, base }: Tones): number {
+    const lit = this.y[i] - base.bias - 16 * base.gain + 20;
+    const change = luma[y[i]] - this.y[i];
+    const dy = change / (lit * (change < 0 ? SHADE_DARKER : SHADE_LIGHTER));
+    const du = chroma[u[i]] - this.u[i];
+    const dv = chroma[v[i]] - this.v[i];
+    const apart = dy * dy + (du * du + dv * dv) / SHADE_CHROMA;
+    return this.trust[i] / (1 + apart * apart * apart);
   }
 
   /** After `compare`. Each cell votes as far as `dancer` (0–1) leaves it free to. */
@@ -77,6 +111,10 @@ export class Plate {
           plateU[i] += rate * (chroma[u[i]] - plateU[i]);
           plateV[i] += rate * (chroma[v[i]] - plateV[i]);
           spread[i] += vote * SPREAD_RATE * (MIN_SPREAD + spread[i] * (apart - 1));
+          if (vote > this.clean[i])
+            this.clean[i] +=
+              CLEAN_RATE *
+              (vote ** CLEAN_POW - this.clean[i] > 0 ? vote ** CLEAN_POW - this.clean[i] : 0);
           votes[i] = total < MAX_VOTES ? total : MAX_VOTES;
         } else if (held > vote) {
           votes[i] = held - vote;
@@ -89,6 +127,7 @@ export class Plate {
           plateV[i] = chroma[v[i]];
           spread[i] = FIRST_SPREAD + EDGE_SPREAD * (across * across + down * down);
           votes[i] = vote;
+          this.clean[i] = vote ** CLEAN_POW;
         }
       }
     }
@@ -173,5 +212,8 @@ export class Plate {
     this.v = moved(this.v);
     this.spread = moved(this.spread);
     this.votes = moved(this.votes);
+    this.still = moved(this.still);
+    this.clean = moved(this.clean);
+    this.last = moved(this.last);
   }
 }

@@ -26,7 +26,8 @@ import {
 const STEP_MS = 83.33;
 const THUMBNAIL_PIXELS = 5000;
 const REREAD_CELLS = 0.15;
-const SURVEY_MS = 0;
+const OPENING_MS = 2500;
+const OPENING_TRAVEL = 22;
 
 export interface TrackerOptions {
   video: VideoInfo;
@@ -67,6 +68,30 @@ export function createTracker({ video, seed, picture, redetect }: TrackerOptions
   let seenMs = seed.tMs;
   let state: Tracker['state'] = 'tracking';
 
+  let opening: any[] | null = [];
+  let toFirst = { x: 0, y: 0, scale: 1 };
+  let firstView: View;
+  let firstBox: Edges;
+  function replay(frames: TrackFrame[]) {
+    const steps = opening!;
+    opening = null;
+    follower.regrid(invert(toFirst));
+    const { tones } = follower.appearance;
+    tones.expose(tones.base);
+    follower.appearance.rehearsing = false;
+    follower.meet(firstView, firstBox);
+    steps.forEach(({ view, grid, tMs, toOld, levels, cut }, n) => {
+      tones.expose(levels);
+      const confidence = follower.step(view);
+      frames[n + 1] = {
+        tMs,
+        confidence,
+        cut,
+        box: toFractions(mapEdges(grid, follower.body.box), width, height),
+      };
+      if (toOld) follower.regrid(toOld);
+    });
+  }
   async function thumbnail(reader: FrameReader): Promise<Luma> {
     return { w: tw, h: th, values: (await reader.pixels(thumbRect, tw, th)).y };
   }
@@ -98,6 +123,8 @@ export function createTracker({ video, seed, picture, redetect }: TrackerOptions
     const confidence = follower.step(view);
     const box = toFractions(mapEdges(grid, follower.body.box), width, height);
     const toOld = follower.recentre();
+    opening?.push({ view, grid, tMs, toOld, levels: tones.levels, cut });
+    if (toOld) toFirst = compose(toFirst, toOld);
     if (toOld) grid = compose(grid, toOld);
     return { tMs, box, confidence, cut };
   }
@@ -118,9 +145,17 @@ export function createTracker({ video, seed, picture, redetect }: TrackerOptions
         }
         if (lastMs === -Infinity) {
           camera = new Camera(await thumbnail(reader));
-          follower = new Follower(await look(reader), mapEdges(invert(grid), seedBox));
+          follower = new Follower(
+            (firstView = await look(reader)),
+            (firstBox = mapEdges(invert(grid), seedBox)),
+          );
           frames.push({ ...seed, confidence: 1, cut: false });
         } else frames.push(await step(reader, tMs));
+        if (
+          opening &&
+          (tMs > seed.tMs + OPENING_MS || travel(toFirst, COLUMNS, ROWS) > OPENING_TRAVEL)
+        )
+          replay(frames);
         lastMs = tMs;
         dueMs += STEP_MS;
         if (frames[frames.length - 1].confidence >= LOST_CONFIDENCE) seenMs = tMs;
