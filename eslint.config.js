@@ -8,7 +8,12 @@ module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
   expo,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['__tests__/**'],
+    languageOptions: { globals: globals.jest },
+    // fast-check is used as its manual shows it, through `fc`.
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['App.tsx', '{src,modules}/**/*.{ts,tsx}'],
@@ -53,7 +58,8 @@ module.exports = defineConfig([
     rules: forbid([
       {
         regex: '^[^.]|/(services|stores|hooks|components|playback|screens|modules)/',
-        message: 'Analysis is pure TypeScript, so that the app and the benchmarks run the same code.',
+        message:
+          'Analysis is pure TypeScript, so that the app and the benchmarks run the same code.',
       },
     ]),
   },

@@ -1,6 +1,6 @@
 // Every screen, at five sizes and in both languages. SCREENSHOTS=folder also saves a picture of each.
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import * as en from '../src/locales/en';
 import * as zhHans from '../src/locales/zh-Hans';

@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      body {
+        font-synthesis: none;
+      }
     </style>
   </head>
   <body>

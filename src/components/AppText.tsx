@@ -24,6 +24,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={COMPACT.has(variant) ? 1.2 : 2}
+      {...(props.role === 'heading' && { 'aria-level': variant === 'title' ? 1 : 2 })}
       {...props}
       style={[
         typeScale[variant],

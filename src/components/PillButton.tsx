@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, fonts, radii, spacing, TOUCH } from '../constants/theme';
+import { colors, faces, radii, spacing, TOUCH } from '../constants/theme';
 import { layout } from '../styles/layout.styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   small: { minHeight: TOUCH, paddingHorizontal: 14 },
-  text: { fontFamily: fonts.bold, flexShrink: 1 },
+  text: { ...faces.bold, flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
+import { typeface } from '../services/typefaces';
 
 export const colors = {
   ground: '#000000',
@@ -50,14 +51,20 @@ export const rim = { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.
 
 export const fonts = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 
+export const faces = {
+  regular: typeface(fonts.regular, '400'),
+  semibold: typeface(fonts.semibold, '600'),
+  bold: typeface(fonts.bold, '700'),
+};
+
 export const typeScale = {
-  title: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.6 },
-  heading: { fontFamily: fonts.bold, fontSize: 23, lineHeight: 29, letterSpacing: -0.3 },
-  label: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
-  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
-  control: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 19 },
-  note: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
+  title: { ...faces.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.6 },
+  heading: { ...faces.bold, fontSize: 23, lineHeight: 29, letterSpacing: -0.3 },
+  label: { ...faces.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  body: { ...faces.regular, fontSize: 15, lineHeight: 21 },
+  control: { ...faces.semibold, fontSize: 14, lineHeight: 19 },
+  note: { ...faces.regular, fontSize: 13, lineHeight: 18 },
+  caption: { ...faces.semibold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
 export const MOVE_MS = 320;

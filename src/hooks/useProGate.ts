@@ -8,21 +8,21 @@ export type ProFeature = 'ghost' | 'autoZoom' | 'zoom' | 'targets';
  * Gives a function that opens a Pro feature: at once for a subscriber, and otherwise on the way
  * back from the Paywall, if Pro was gained there.
  */
-export function useProGate(): (feature: ProFeature, open: () => void) => void {
+export function useProGate(): (feature: ProFeature, open?: () => void) => void {
   const navigation = useNavigation();
-  const wanted = useRef<(() => void) | null>(null);
+  const wanted = useRef<() => void>(undefined);
 
   useFocusEffect(
     useCallback(() => {
       const open = wanted.current;
-      wanted.current = null;
+      wanted.current = undefined;
       if (isPro()) open?.();
     }, []),
   );
 
   return useCallback(
     (feature, open) => {
-      if (isPro()) return open();
+      if (isPro()) return open?.();
       wanted.current = open;
       navigation.navigate('Paywall', { feature });
     },

@@ -1,4 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ProFeature } from '../hooks/useProGate';
 
 export type Routes = {
   Home: undefined;
@@ -6,7 +7,7 @@ export type Routes = {
   ComparePlayer: { sessionId: string };
   LearnSetup: undefined;
   LearnPlayer: { sessionId: string };
-  Paywall: { feature?: 'ghost' | 'autoZoom' | 'zoom' | 'targets' } | undefined;
+  Paywall: { feature?: ProFeature } | undefined;
   Settings: undefined;
   Guide: undefined;
 };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, paneTints, tints } from '../../constants/theme';
 import type { Pane, ViewMode } from '../../types/session';
 import { Badge } from '../player/Badge';
+import { ProHint } from '../player/ProHint';
 import type { PaneTrackView } from './usePaneTrack';
 
 const LOOKS = {
@@ -42,9 +43,7 @@ export function TrackStatus(props: Props): ReactNode {
   const percent = Math.floor(100 * track.progress);
   return (
     <>
-      {track.otherPaneHasIt && (
-        <Badge icon="m:lock" color={tints.pro.text} text={t('tracking.oneAtATime')} />
-      )}
+      {track.otherPaneHasIt && <ProHint feature="targets" text={t('tracking.oneAtATime')} />}
       {message && (
         <Badge icon={LOOKS[message][0]} color={LOOKS[message][1]} text={t(`tracking.${message}`)} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
-import { typeScale } from '../../constants/theme';
+import { faces } from '../../constants/theme';
 
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
@@ -32,7 +32,7 @@ export function LiveText({ text, width, color, testID }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   text: {
-    fontFamily: typeScale.control.fontFamily,
+    ...faces.semibold,
     fontSize: 13,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',

@@ -61,7 +61,7 @@ export function PlayerFrame({
   return (
     <View role="main" style={styles.ground}>
       {focused && !controlsVisible && <StatusBar hidden style="light" />}
-      <AppText role="heading" style={styles.spoken}>
+      <AppText role="heading" variant="title" style={styles.spoken}>
         {title}
       </AppText>
       <Fading

@@ -7,16 +7,16 @@ import { anchoredView, framingOfView, WHOLE_FRAMING } from '../../analysis/frami
 import { paneToFrame, zoomOf } from '../../analysis/framing/view';
 import { clamp } from '../../analysis/geometry';
 import { DANCER_SHARE, PRO_MAX_ZOOM } from '../../constants/limits';
-import { colors, radii, spacing, tints } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import type { Playback } from '../../playback/types';
 import { useWheelZoom } from '../../services/desktopInput';
 import { layout } from '../../styles/layout.styles';
 import type { Point, Rect } from '../../types/geometry';
 import type { Pane } from '../../types/session';
-import { Badge } from './Badge';
 import { Fading } from './Fading';
 import { useEased } from './motion';
 import { PanePicture } from './PanePicture';
+import { ProHint } from './ProHint';
 import { usePaneGesture, type PaneHandling } from './usePaneGesture';
 import { usePaneView } from './usePaneView';
 import type { PaneFraming } from './usePaneFraming';
@@ -125,11 +125,7 @@ export function VideoPane(props: Props): ReactNode {
         />
         <View style={[styles.status, layout.passThrough]}>
           {atLimit && (
-            <Badge
-              icon="m:lock"
-              color={tints.pro.text}
-              text={t('player.zoomLimit', { zoom: PRO_MAX_ZOOM })}
-            />
+            <ProHint feature="zoom" text={t('player.zoomLimit', { zoom: PRO_MAX_ZOOM })} />
           )}
           {props.status}
         </View>
