@@ -11,7 +11,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PREVIEW_SHARE } from '../../constants/limits';
-import { colors, radii, spacing, tints, TOUCH } from '../../constants/theme';
+import { colors, radii, spacing, tints } from '../../constants/theme';
 import type { FollowAlongControl } from '../../hooks/useFollowAlong';
 import { useWheelZoom } from '../../services/desktopInput';
 import { CameraPreview } from '../../services/recorder/CameraPreview';
@@ -21,12 +21,20 @@ import { layout } from '../../styles/layout.styles';
 import type { Rect } from '../../types/geometry';
 import { adjustable } from '../player/arrowKeys';
 import { MOVE } from '../player/motion';
-import { boxAt, placeOf, resizeBox, settleBox, type PreviewBounds } from './previewBox';
+import {
+  boxAt,
+  placeOf,
+  resizeBox,
+  settleBox,
+  type PreviewBounds,
+  type PreviewPlace,
+} from './previewBox';
 
-/** The preview's width at first, as a share of the screen's shorter side. */
-const FIRST_SHARE = { portrait: 0.3, landscape: 0.5 };
-/** It starts at the right edge, this far down, which clears the top bar. */
-const FIRST_DROP = TOUCH + 2 * spacing.tight;
+/** At the right edge, just under the top bar. Each shape then keeps its own place. */
+const FIRST_PLACES: Record<PreviewShape, PreviewPlace> = {
+  portrait: { x: 1, y: 0.12, share: 0.28 },
+  landscape: { x: 1, y: 0.21, share: 0.5 },
+};
 const KEY_STEP = 1.15;
 
 function useBounds(shape: PreviewShape): PreviewBounds {
@@ -55,15 +63,14 @@ export function FloatingPreview({ flow, state }: FollowAlongControl): ReactNode 
   if (!locked && shape !== held) setShape(held);
 
   const bounds = useBounds(shape);
-  const [place, setPlace] = useState(() => {
-    const w = FIRST_SHARE[shape] * bounds.shorterSide;
-    return placeOf({ x: width, y: bounds.area.y + FIRST_DROP, w, h: w / bounds.aspect }, bounds);
-  });
+  const [places, setPlaces] = useState(FIRST_PLACES);
+  const place = places[shape];
   const resting = useMemo(() => boxAt(place, bounds), [place, bounds]);
   const box = useSharedValue<Rect>(resting);
   useEffect(() => box.set(withTiming({ ...resting }, MOVE)), [box, resting]);
 
-  const settle = (moved: Rect) => setPlace(placeOf(settleBox(moved, bounds), bounds));
+  const settle = (moved: Rect) =>
+    setPlaces({ ...places, [shape]: placeOf(settleBox(moved, bounds), bounds) });
   const letGo = () => {
     'worklet';
     scheduleOnRN(settle, box.get());

@@ -24,12 +24,14 @@ export function FollowAlongLayer({ flow, state, stage, controlsVisible }: Props)
   if (state.phase === 'closed') return null;
   const { openSettings } = recorderAccess;
   const onStage = { left: stage.x, top: stage.y, width: stage.w, height: stage.h };
+  // On a wide stage the corner leaves the dancer's feet clear.
+  const aside = stage.w > stage.h && state.phase !== 'blocked' && styles.aside;
 
   return (
     <View style={[styles.layer, layout.passThrough]}>
       {state.phase !== 'blocked' && <FloatingPreview flow={flow} state={state} />}
       {state.phase === 'countdown' && <Countdown secondsLeft={state.secondsLeft} />}
-      <View style={[styles.dock, layout.passThrough, onStage]}>
+      <View style={[styles.dock, layout.passThrough, onStage, aside]}>
         {state.phase === 'blocked' ? (
           <Notice
             icon="camera-off"
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: spacing.gap,
   },
+  aside: { alignItems: 'flex-end' },
   banner: { width: '100%', maxWidth: 520 },
 });

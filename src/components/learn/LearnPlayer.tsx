@@ -4,6 +4,7 @@ import { useFollowAlong } from '../../hooks/useFollowAlong';
 import { useSmartCrop } from '../../hooks/useSmartCrop';
 import type { Clip, Playback, TimeRange } from '../../playback/types';
 import { usePlayback } from '../../playback/usePlayback';
+import type { PracticeSlot } from '../../services/database/slots';
 import { isTakeUnderWay } from '../../services/recorder/followAlong';
 import { updateSession } from '../../stores/sessions';
 import type { Rect } from '../../types/geometry';
@@ -18,6 +19,7 @@ import { VideoPane } from '../player/VideoPane';
 import { FollowAlongLayer } from './FollowAlongLayer';
 import { LearnBottomBar } from './LearnBottomBar';
 import { LearnTopBar } from './LearnTopBar';
+import { SlotDialog } from './SlotDialog';
 import { SlotStrip } from './SlotStrip';
 
 export function LearnPlayer({ session, a, onError }: PlayerProps): ReactNode {
@@ -56,7 +58,9 @@ export function LearnPlayer({ session, a, onError }: PlayerProps): ReactNode {
     updateSession(id, { loopInMs: inMs, loopOutMs: outMs, looping: true });
     setJump({ toMs: inMs });
   };
-  const slots = <SlotStrip session={session} onLoop={loop} />;
+  // The strip moves between the bars on rotation, which would close a dialog of its own.
+  const [edited, setEdited] = useState<PracticeSlot | null>(null);
+  const slots = <SlotStrip session={session} onLoop={loop} onEdit={setEdited} />;
 
   return (
     <PlayerFrame
@@ -65,6 +69,7 @@ export function LearnPlayer({ session, a, onError }: PlayerProps): ReactNode {
       top={
         <LearnTopBar session={session} transport={transport} camera={followAlong} slots={slots} />
       }
+      overlay={edited && <SlotDialog slot={edited} onClose={() => setEdited(null)} />}
       bottom={
         <>
           <AutoTip id="learnPlayer" message={t('learn.tip')} />

@@ -1,39 +1,30 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MAX_SLOT_NAME_LENGTH, MAX_SLOTS, MIN_LOOP_MS } from '../../constants/limits';
+import { MAX_SLOTS, MIN_LOOP_MS } from '../../constants/limits';
 import { colors, radii, spacing, tints, TOUCH } from '../../constants/theme';
 import type { TimeRange } from '../../playback/types';
 import type { PracticeSlot } from '../../services/database/slots';
 import { hapticTick, notify, reportSaveFailure } from '../../services/notify';
-import {
-  addSlot,
-  deleteSlot,
-  loadSlots,
-  rangeProblem,
-  renameSlot,
-  useSlots,
-  type SlotProblem,
-} from '../../stores/slots';
+import { addSlot, loadSlots, rangeProblem, useSlots, type SlotProblem } from '../../stores/slots';
 import { layout } from '../../styles/layout.styles';
 import type { Session } from '../../types/session';
 import { AppText } from '../AppText';
-import { RenameDialog } from '../RenameDialog';
 import { Touch } from '../Touch';
 import { SlotChip } from './SlotChip';
 
 interface Props {
   session: Session;
   onLoop(range: TimeRange): void;
+  onEdit(slot: PracticeSlot): void;
 }
 
 /** "+ Slot", and the saved loops in a row that scrolls. */
-export function SlotStrip({ session, onLoop }: Props): ReactNode {
+export function SlotStrip({ session, onLoop, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   const slots = useSlots(all => all[session.id]);
-  const [edited, setEdited] = useState<PracticeSlot | null>(null);
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
-  const justAdded = useRef(false);
+  const shownCount = useRef(slots?.length ?? Infinity);
   useEffect(() => {
     loadSlots(session.id).catch(() => notify('error', t('learn.slots.unreadable')));
   }, [session.id, t]);
@@ -43,7 +34,6 @@ export function SlotStrip({ session, onLoop }: Props): ReactNode {
     notify('info', t(`learn.slots.problems.${problem}`, limits));
   };
   const add = () => {
-    justAdded.current = true;
     addSlot(session).then(
       problem => (problem ? explain(problem) : hapticTick()),
       reportSaveFailure,
@@ -56,8 +46,9 @@ export function SlotStrip({ session, onLoop }: Props): ReactNode {
     else onLoop(slot);
   };
   const showNewSlot = () => {
-    if (justAdded.current) strip.current?.scrollToEnd();
-    justAdded.current = false;
+    if (!slots) return;
+    if (slots.length > shownCount.current) strip.current?.scrollToEnd();
+    shownCount.current = slots.length;
   };
 
   return (
@@ -84,7 +75,7 @@ export function SlotStrip({ session, onLoop }: Props): ReactNode {
               session.looping && session.loopInMs === slot.inMs && session.loopOutMs === slot.outMs
             }
             onPress={() => choose(slot)}
-            onEdit={() => setEdited(slot)}
+            onEdit={() => onEdit(slot)}
           />
         ))}
         {slots?.length === 0 && (
@@ -93,19 +84,6 @@ export function SlotStrip({ session, onLoop }: Props): ReactNode {
           </AppText>
         )}
       </ScrollView>
-      {edited && (
-        <RenameDialog
-          title={t('learn.slots.edit')}
-          name={edited.name}
-          maxLength={MAX_SLOT_NAME_LENGTH}
-          onSave={name => renameSlot(edited, name).catch(reportSaveFailure)}
-          onDelete={() => {
-            setEdited(null);
-            deleteSlot(edited).catch(reportSaveFailure);
-          }}
-          onClose={() => setEdited(null)}
-        />
-      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ export interface PreviewBounds {
   aspect: number;
 }
 
-/** A place that survives rotation: `x` and `y` run from 0 at one edge of the area to 1 at the other. */
+/** A place that survives a change of window: `x` and `y` run from 0 at one edge of the area to 1 at the other. */
 export interface PreviewPlace extends Point {
   /** The width as a share of the screen's shorter side. */
   share: number;
