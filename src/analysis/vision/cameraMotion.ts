@@ -27,7 +27,7 @@ export interface Landmark {
 export const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1, misfit: 0 };
 
 /** One landmark a tile spreads them evenly, so that a dancer's many edges cannot outvote the room. */
-const TILES = 220;
+const TILES = 170;
 /** A prime, so that the pixels that tell the exposure do not line up with the rows. */
 const GAIN_STEP = 149;
 const MIN_GRADIENT = 6;
@@ -48,7 +48,7 @@ const SEARCH_LANDMARKS = 60;
 /** How far a landmark may be from its place and still pull, in pixels, in each round of the fit. */
 const FIT_REACHES = [2, 1.5, 1, 0.7, 0.5, 0.4, 0.3];
 /** A fit has settled when a round moves the picture by less than this many pixels. */
-const SETTLED = 0.03;
+const SETTLED = 0.05;
 /** Holds a parameter that the scene leaves open, such as a slide along stripes. */
 const DAMPING = 0.5;
 

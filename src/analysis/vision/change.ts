@@ -1,6 +1,6 @@
 import { clamp } from '../geometry';
 import { levelAt, travelOf, type CameraMotion } from './cameraMotion';
-import { contrastOf, type Grey } from './grey';
+import type { Grey } from './grey';
 
 /** Pixels, by index, and how much each counts. */
 export interface Marks {
@@ -9,12 +9,9 @@ export interface Marks {
 }
 
 const { abs } = Math;
-const FRACTION_BITS = 16;
-const ONE = 1 << FRACTION_BITS;
+/** In fixed point, with 16 bits of fraction. */
+const ONE = 1 << 16;
 
-/** A change counts from this share of the image's contrast, so dim video is judged like bright. */
-const CHANGE_SHARE = 0.09;
-const MIN_CHANGE_LEVELS = 4;
 /** The gradient must change by this many thresholds, which a shadow's or a floor's gloss does not. */
 const SHARPNESS = 3;
 /** Pixels of misalignment that are forgiven: some always, and more for parallax as the camera moves. */
@@ -24,11 +21,6 @@ const SLACK_PER_MISFIT = 0.9;
 const MAX_SLACK = 3;
 /** Keeps a few stark pixels from outweighing a whole faint body. */
 const MAX_WEIGHT = 2;
-
-/** The least change, in grey levels, that is motion rather than noise. */
-export function changeThreshold(image: Grey): number {
-  return Math.max(MIN_CHANGE_LEVELS, CHANGE_SHARE * contrastOf(image));
-}
 
 /**
  * The sharp edges that moved between two images, other than with the camera, at their places in
@@ -52,6 +44,7 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
   const stepU = Math.round(2 * scale * ONE);
   const stepV = Math.round(2 * turn * ONE);
   const least = Math.round(threshold);
+  const minusLeast = -least;
   for (let y = 1; y < h - 1; y++) {
     const first = 1 + (y & 1);
     const [across, down] = [first - w / 2, y - h / 2];
@@ -59,12 +52,11 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
     let u = ((w / 2 + motion.dx + scale * across - turn * down + 0.5) * ONE) | 0;
     let v = ((h / 2 + motion.dy + turn * across + scale * down + 0.5) * ONE) | 0;
     for (let i = y * w + first, end = y * w + w - 1; i < end; i += 2, u += stepU, v += stepV) {
-      const column = u >> FRACTION_BITS;
-      const row = v >> FRACTION_BITS;
+      const rough = exposed[a[i]] - b[(v >> 16) * w + (u >> 16)];
+      if (rough < least && rough > minusLeast) continue;
+      const column = u >> 16;
+      const row = v >> 16;
       const j = row * w + column;
-      const level = exposed[a[i]];
-      const rough = level - b[j];
-      if (rough < least && rough > -least) continue;
       if (column < 1 || row < 1 || column > w - 2 || row > h - 2) continue;
       const ax = a[i + 1] - a[i - 1];
       const ay = a[i + w] - a[i - w];
@@ -73,7 +65,8 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
       const edge = (ax > bx ? ax - bx : bx - ax) + (ay > by ? ay - by : by - ay);
       if (edge < sharp) continue;
       const slope = (abs(ax) + abs(ay) + abs(bx) + abs(by)) / 4;
-      const excess = abs(level - levelAt(b, w, u / ONE - 0.5, v / ONE - 0.5)) - slack * slope;
+      const excess =
+        abs(exposed[a[i]] - levelAt(b, w, u / ONE - 0.5, v / ONE - 0.5)) - slack * slope;
       if (excess < threshold) continue;
       marks.indices.push(i);
       marks.weights.push(Math.min(excess / threshold, edge / sharp, MAX_WEIGHT));

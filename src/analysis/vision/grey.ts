@@ -61,3 +61,8 @@ export function contrastOf({ data }: Grey): number {
   for (let i = 0; i < data.length; i += SPARSE_STEP) levels.push(data[i]);
   return quantile(levels, 0.98) - quantile(levels, 0.02);
 }
+
+/** The differences across and down at a pixel that is not on the border, added up. */
+export function steepnessAt({ w, data }: Grey, i: number): number {
+  return Math.abs(data[i + 1] - data[i - 1]) + Math.abs(data[i + w] - data[i - w]);
+}

@@ -8,9 +8,9 @@ import type { Sighting } from './sightings';
 /** With motion at fewer of the moments than this, too little is known to crop. */
 const MIN_SEEN_SHARE = 0.25;
 /** In dancers' heights. Hands reach out between samples, while feet stay near the floor. */
-const MARGIN_SIDE = 0.13;
-const MARGIN_TOP = 0.11;
-const MARGIN_BOTTOM = 0.05;
+const MARGIN_SIDE = 0.15;
+const MARGIN_TOP = 0.13;
+const MARGIN_BOTTOM = 0.06;
 /** With moments this far apart, whole moves go unseen, and the margins above and beside double. */
 const SPARSE_MS = 4000;
 /** In a short clip a foot may never move. The margin below gains this time over the clip's. */

@@ -9,9 +9,10 @@ import {
   travelOf,
   type CameraMotion,
 } from '../../vision/cameraMotion';
-import { changeThreshold, movedEdges } from '../../vision/change';
+import { movedEdges } from '../../vision/change';
 import { cutOut, quantile, toFrameSpace, type Grey } from '../../vision/grey';
 import { sweptColumns } from '../../vision/sweep';
+import { changeThreshold } from '../../vision/threshold';
 import { FINE_RATIO, type Moment } from './sampleClip';
 
 /** Something that moved. Its box is in frame space. */
@@ -33,6 +34,8 @@ export interface Sighting {
 
 /** A region is read from the fine frames if that costs at most this many coarse ones. */
 const MAX_FINE_COST = 1.4;
+/** Where in the clip the threshold is judged. The median passes over a fade or a pause. */
+const THRESHOLD_SAMPLES = [0.15, 0.3, 0.5, 0.7, 0.85];
 /** A camera that moves the picture by fewer pixels than this in a moment stands still. */
 const STILL_TRAVEL = 0.5;
 const MOMENTS_AHEAD = 3;
@@ -71,9 +74,14 @@ export async function findSightings(
   const pixels = pixelsInside(region, frame);
   const shown = toFrameSpace(pixels, frame, WHOLE_FRAME);
   const firsts = moments.map(([first]) => cutOut(first[size], pixels));
-  // The median of three, in case one is a fade or a flash.
-  const samples = [0.25, 0.5, 0.75].map(share => firsts[Math.floor(share * firsts.length)]);
-  const threshold = quantile(samples.map(changeThreshold), 0.5);
+  const seconds = moments.map(([, second]) => cutOut(second[size], pixels));
+  const thresholds: number[] = [];
+  for (const share of THRESHOLD_SAMPLES) {
+    if (pacer.due()) await pacer.rest();
+    const k = Math.floor(share * moments.length);
+    thresholds.push(changeThreshold(firsts[k], seconds[k]));
+  }
+  const threshold = quantile(thresholds, 0.5);
 
   function movers(from: Grey, to: Grey, motion: CameraMotion, starkness: number): Mover[] {
     const marks = movedEdges(from, to, motion, starkness * threshold);
@@ -88,9 +96,9 @@ export async function findSightings(
   }
 
   const sightings: Sighting[] = [];
-  for (const [k, [{ tMs }, second]] of moments.entries()) {
+  for (const [k, [{ tMs }]] of moments.entries()) {
     if (pacer.due()) await pacer.rest();
-    const [from, to] = [firsts[k], cutOut(second[size], pixels)];
+    const [from, to] = [firsts[k], seconds[k]];
     const landmarks = findLandmarks(from);
     const motion = estimateCameraMotion(from, landmarks, to);
     const cameraStill = travelOf(motion, from) < STILL_TRAVEL;

@@ -5,9 +5,10 @@ import {
   NO_MOTION,
   type CameraMotion,
 } from '../../vision/cameraMotion';
-import { changeThreshold, movedEdges } from '../../vision/change';
-import type { Grey } from '../../vision/grey';
+import { movedEdges } from '../../vision/change';
+import { steepnessAt, type Grey } from '../../vision/grey';
 import type { Dot } from '../../vision/profile';
+import { changeThreshold } from '../../vision/threshold';
 
 /** Several frames have to agree, so each may be judged by a lower threshold than the crop's. */
 const THRESHOLD_SHARE = 0.7;
@@ -27,8 +28,8 @@ function followedBy(a: CameraMotion, { dx, dy, zoom, turn }: CameraMotion): Came
  */
 export async function movingOutline(frames: Grey[], pacer: Pacer): Promise<Dot[]> {
   const [first] = frames;
-  const { w, data } = first;
-  const threshold = THRESHOLD_SHARE * changeThreshold(first);
+  const { w } = first;
+  const threshold = THRESHOLD_SHARE * changeThreshold(first, frames[1]);
   const landmarks = findLandmarks(first);
   const votes = new Map<number, number>();
   let allVotes = 0;
@@ -40,8 +41,8 @@ export async function movingOutline(frames: Grey[], pacer: Pacer): Promise<Dot[]
     const vote = 1 / (1 + (motion.misfit / HALF_VOTE_MISFIT) ** 2);
     allVotes += vote;
     for (const i of movedEdges(first, frames[k], motion, threshold).indices) {
-      const steepness = Math.abs(data[i + 1] - data[i - 1]) + Math.abs(data[i + w] - data[i - w]);
-      if (vote > 0 && steepness >= OWN_EDGE * threshold) votes.set(i, (votes.get(i) ?? 0) + vote);
+      if (vote > 0 && steepnessAt(first, i) >= OWN_EDGE * threshold)
+        votes.set(i, (votes.get(i) ?? 0) + vote);
     }
   }
   return Array.from(votes, ([i, count]) => ({
