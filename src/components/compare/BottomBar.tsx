@@ -15,20 +15,24 @@ interface Props {
   playback: Playback;
   b: Clip;
   overlap: TimeRange | null;
+  ghostSlider: ReactNode;
 }
 
-export function BottomBar({ session, playback, b, overlap }: Props): ReactNode {
+export function BottomBar({ session, playback, b, overlap, ghostSlider }: Props): ReactNode {
   const wide = useWideBars();
   const half = wide && bars.grow;
   return (
     <Glass style={bars.panel}>
-      <TransportRow
-        playback={playback}
-        durationMs={session.videoA.durationMs}
-        overlap={overlap}
-        inMs={session.loopInMs}
-        outMs={session.loopOutMs}
-      />
+      <View style={wide && styles.reversed}>
+        {ghostSlider}
+        <TransportRow
+          playback={playback}
+          durationMs={session.videoA.durationMs}
+          overlap={overlap}
+          inMs={session.loopInMs}
+          outMs={session.loopOutMs}
+        />
+      </View>
       <View style={wide && styles.halves}>
         <SpeedChips session={session} style={half} />
         <Nudges sessionId={session.id} offsetMs={session.offsetMs} fpsB={b.fps} style={half} />
@@ -37,4 +41,7 @@ export function BottomBar({ session, playback, b, overlap }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ halves: { flexDirection: 'row', gap: spacing.inset } });
+const styles = StyleSheet.create({
+  halves: { flexDirection: 'row', gap: spacing.inset },
+  reversed: { flexDirection: 'row-reverse' },
+});

@@ -91,8 +91,13 @@ export function ComparePlayer({ session, a, b: clipB, onError }: PlayerProps): R
             note={noteRead ? null : noAudio}
             onNoteRead={() => setNoteRead(true)}
           />
-          {view.ghost && <GhostSlider session={session} opacity={ghostOpacity} />}
-          <BottomBar session={session} playback={playback} b={b} overlap={overlap} />
+          <BottomBar
+            session={session}
+            playback={playback}
+            b={b}
+            overlap={overlap}
+            ghostSlider={view.ghost && <GhostSlider session={session} opacity={ghostOpacity} />}
+          />
         </>
       }
       overlay={

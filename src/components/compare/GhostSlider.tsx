@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { clamp } from '../../analysis/geometry';
 import { GHOST_OPACITY } from '../../constants/limits';
@@ -9,7 +9,6 @@ import { updateSession } from '../../stores/sessions';
 import { bars } from '../../styles/PlayerBars.styles';
 import type { Session } from '../../types/session';
 import { AppText } from '../AppText';
-import { Glass } from '../Glass';
 import { LiveSlider } from '../player/LiveSlider';
 
 const { min, max } = GHOST_OPACITY;
@@ -24,7 +23,7 @@ interface Props {
 export function GhostSlider({ session, opacity }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Glass style={[bars.strip, styles.bar]}>
+    <View style={[bars.strip, styles.bar]}>
       <AppText variant="control" color={paneTints.A.text}>
         A
       </AppText>
@@ -43,8 +42,10 @@ export function GhostSlider({ session, opacity }: Props): ReactNode {
       <AppText variant="control" color={paneTints.B.text}>
         B
       </AppText>
-    </Glass>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.tight, paddingHorizontal: 18 } });
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0.6, gap: spacing.tight, paddingHorizontal: 14 },
+});

@@ -21,7 +21,7 @@ export function LiveText({ text, width, color, testID }: Props): ReactNode {
     <AnimatedInput
       aria-hidden
       readOnly
-      tabIndex={-1}
+      aria-disabled
       allowFontScaling={false}
       testID={testID}
       animatedProps={animatedProps}
