@@ -18,33 +18,96 @@ export function addVideo(uri: string, changes: Partial<NativeVideoInfo> = {}): s
   return uri;
 }
 
+/** Where iOS keeps the library. A file in it opens as `ph://NAME`, and never by its path. */
+export const PHOTOS_FOLDER = 'file:///var/mobile/Media/DCIM/';
+
+const rejection = (code: string) => Object.assign(new Error('Call rejected'), { code });
+
 function open(uri: string): NativeVideoInfo {
-  const file = files.get(uri);
-  if (file?.info) return file.info;
-  throw Object.assign(new Error('Call rejected'), {
-    code: file ? 'ERR_UNREADABLE' : 'ERR_MISSING',
-  });
+  const file = !uri.startsWith(PHOTOS_FOLDER) && files.get(uri.replace('ph://', PHOTOS_FOLDER));
+  if (!file) throw rejection('ERR_MISSING');
+  if (!file.info) throw rejection('ERR_UNREADABLE');
+  return file.info;
+}
+
+const KEYFRAME_MS = 1000;
+const keyframeBefore = (ms: number) => Math.floor(ms / KEYFRAME_MS) * KEYFRAME_MS;
+
+interface FakeStream {
+  info: NativeVideoInfo;
+  /** The index of the frame that comes next. Null while there is no decoder. */
+  next: number | null;
+  holdsFrame: boolean;
+}
+
+const streams = new Map<number, FakeStream>();
+let lastHandle = 0;
+let inBackground = false;
+
+/** Leaving takes away every running decoder, and no other starts until the app is back. */
+export function setInBackground(away: boolean): void {
+  inBackground = away;
+  if (away) streams.forEach(stream => (stream.next = null));
+}
+
+function requireDecoder(available = true): void {
+  if (inBackground || !available) throw rejection('ERR_UNEXPECTED');
+}
+
+function streamOf(handle: number): FakeStream {
+  const stream = streams.get(handle);
+  if (!stream) throw rejection('ERR_DECODE');
+  return stream;
 }
 
 export const native = {
   probe: async (uri: string) => open(uri),
-  thumbnail: async (uri: string) => open(uri) && 'AAAA',
+  async thumbnail(uri: string) {
+    open(uri);
+    requireDecoder();
+    return 'AAAA';
+  },
   readPcm: jest.fn(async (uri: string, _rate: number, _first: number, count: number) => {
     open(uri);
+    requireDecoder();
     return new Uint8Array(new Float32Array(2 * count).fill(0.25).buffer);
   }),
-  frameTimes: async (uri: string) => open(uri) && [0, 100, 33, 67],
-  openFrames: jest.fn(async (uri: string) => open(uri) && 7),
-  keyframeBefore: async () => 0,
-  startFrames: async () => {},
-  nextFrame: async (_handle: number, minMs: number) =>
-    minMs < INFO.durationMs ? Math.ceil(minMs) : -1,
-  pixels: jest.fn(async (_handle: number, _rect: number[], w: number, h: number) =>
-    Uint8Array.from({ length: 3 * w * h }, (_, i) => i),
-  ),
-  closeFrames: jest.fn(async () => {}),
+  async frameTimes(uri: string, startMs: number, endMs: number) {
+    const { durationMs, fps } = open(uri);
+    const length = Math.ceil((durationMs * fps) / 1000);
+    const times = Array.from({ length }, (_, frame) => (frame * 1000) / fps);
+    // Neither platform gives them in the order of display.
+    return times.filter(ms => ms >= startMs && ms <= endMs).reverse();
+  },
+  openFrames: jest.fn(async (uri: string) => {
+    streams.set(++lastHandle, { info: open(uri), next: null, holdsFrame: false });
+    return lastHandle;
+  }),
+  keyframeBefore: async (handle: number, ms: number) =>
+    keyframeBefore(Math.min(ms, streamOf(handle).info.durationMs - 1)),
+  async startFrames(handle: number, ms: number) {
+    const stream = streamOf(handle);
+    requireDecoder();
+    stream.next = Math.floor((keyframeBefore(ms) * stream.info.fps) / 1000);
+    stream.holdsFrame = false;
+  },
+  async nextFrame(handle: number, minMs: number) {
+    const stream = streamOf(handle);
+    const { durationMs, fps } = stream.info;
+    requireDecoder(stream.next !== null);
+    const frame = Math.max(stream.next!, Math.ceil((minMs * fps) / 1000));
+    const ms = (frame * 1000) / fps;
+    stream.next = frame + 1;
+    stream.holdsFrame = ms < durationMs;
+    return stream.holdsFrame ? ms : -1;
+  },
+  pixels: jest.fn(async (handle: number, _rect: number[], w: number, h: number) => {
+    if (!streamOf(handle).holdsFrame) throw rejection('ERR_DECODE');
+    return Uint8Array.from({ length: 3 * w * h }, (_, i) => i);
+  }),
+  closeFrames: jest.fn(async (handle: number) => void streams.delete(handle)),
   excludeFromBackup: jest.fn(async () => {}),
-  displayName: async () => '练习 take #1.MOV',
+  displayName: jest.fn(async () => '练习 take #1.MOV'),
   keepAccessOnlyTo: jest.fn(async () => {}),
 };
 

@@ -3,13 +3,20 @@ import { MAX_VIDEO_MS } from '../../../src/constants/limits';
 import { library } from '../../../src/services/library';
 import { androidDocuments } from '../../../src/services/library/androidDocuments';
 import { iosPhotos } from '../../../src/services/library/iosPhotos';
-import { addVideo, files, fileSystem, INFO, native } from '../../support/fakePhoneMedia';
+import {
+  addVideo,
+  files,
+  fileSystem,
+  INFO,
+  native,
+  PHOTOS_FOLDER,
+} from '../../support/fakePhoneMedia';
 
 const mockPhotos = {
   granted: true,
   deleted: false,
   inCloud: false,
-  slowMotion: false,
+  canAskAgain: false,
   getUri: jest.fn(),
 };
 const mockBundle = { folder: 'file:///release-1' };
@@ -29,14 +36,14 @@ jest.mock('expo-asset', () => ({
   },
 }));
 jest.mock('expo-media-library', () => ({
-  MediaSubtype: { HIGH_FRAME_RATE: 'highFrameRate' },
-  getPermissionsAsync: async () => ({ granted: mockPhotos.granted }),
+  getPermissionsAsync: async () => ({ ...mockPhotos }),
+  requestPermissionsAsync: async () => Object.assign(mockPhotos, { granted: true }),
   Asset: class {
     getUri = mockPhotos.getUri;
     getIsInCloud = async () => mockPhotos.inCloud;
     async getMediaSubtypes() {
       if (mockPhotos.deleted || !mockPhotos.granted) throw new Error('Asset not found');
-      return mockPhotos.slowMotion ? ['highFrameRate'] : [];
+      return [];
     }
   },
 }));
@@ -57,19 +64,24 @@ test('a sample is still found after an update has moved its file', async () => {
 });
 
 describe('iOS', () => {
-  const ORIGINAL = 'file:///photos/IMG_1.MOV';
+  const ORIGINAL = `${PHOTOS_FOLDER}A/L0/001`;
   const TEMPORARY = 'file:///tmp/IMG_1.MOV';
   const picker = jest.mocked(launchImageLibrary);
   const choose = (id?: string) =>
     picker.mockResolvedValue({ assets: [{ uri: TEMPORARY, fileName: 'IMG_1.MOV', id }] });
 
   beforeEach(() => {
-    Object.assign(mockPhotos, { granted: true, deleted: false, inCloud: false, slowMotion: false });
-    mockPhotos.getUri.mockResolvedValue(addVideo(ORIGINAL));
+    Object.assign(mockPhotos, {
+      granted: true,
+      deleted: false,
+      inCloud: false,
+      canAskAgain: false,
+    });
+    mockPhotos.getUri.mockResolvedValue(`${addVideo(ORIGINAL)}#YnBsaXN0`);
     addVideo(TEMPORARY);
   });
 
-  test('a video is kept by its id, and the picker’s copy is deleted', async () => {
+  test('a video is kept and opened by its id, and the picker’s copy is deleted', async () => {
     choose('A/L0/001');
     const picked = await iosPhotos.pick();
     expect(picked).toEqual({
@@ -77,7 +89,7 @@ describe('iOS', () => {
       name: 'IMG_1',
       thumbnail: 'data:image/jpeg;base64,AAAA',
     });
-    expect(await iosPhotos.locate(picked!.ref)).toBe(ORIGINAL);
+    expect(await iosPhotos.locate(picked!.ref)).toBe('ph://A/L0/001');
     await iosPhotos.dropUnused([]);
     expect([...files.keys()]).toEqual([ORIGINAL]);
   });
@@ -124,11 +136,31 @@ describe('iOS', () => {
     await expect(iosPhotos.locate(refTo('ph://A'))).rejects.toMatchObject({ reason });
   });
 
+  test('reopening asks for access again after privacy settings were reset', async () => {
+    Object.assign(mockPhotos, { granted: false, canAskAgain: true });
+    expect(await iosPhotos.locate(refTo('ph://A/L0/001'))).toBe('ph://A/L0/001');
+  });
+
+  test('the picker cannot be swiped away, nor opened again before it has answered', async () => {
+    const open = { now: 0, most: 0 };
+    picker.mockImplementation(async () => {
+      open.most = Math.max(open.most, ++open.now);
+      await new Promise(resolve => setTimeout(resolve));
+      open.now--;
+      return { didCancel: true };
+    });
+    await Promise.all([iosPhotos.pick(), iosPhotos.pick()]);
+    expect(open.most).toBe(1);
+    expect(picker).toHaveBeenCalledWith(
+      expect.objectContaining({ presentationStyle: 'fullScreen' }),
+    );
+  });
+
   test('slow motion is exported once, and again if the system clears the export', async () => {
-    mockPhotos.slowMotion = true;
+    const exported = 'file:///tmp/MediaLibraryUriExtractorDirectory/slowMoVideo.mov';
+    mockPhotos.getUri.mockResolvedValue(addVideo(exported));
     const locate = () => iosPhotos.locate(refTo('ph://slow'));
-    await locate();
-    await locate();
+    expect([await locate(), await locate()]).toEqual([exported, exported]);
     expect(mockPhotos.getUri).toHaveBeenCalledTimes(1);
     files.clear();
     await locate();
@@ -147,6 +179,12 @@ describe('Android', () => {
     expect(await androidDocuments.locate(ref)).toBe(DOCUMENT);
     files.clear();
     await expect(androidDocuments.locate(ref)).rejects.toMatchObject({ reason: 'missing' });
+  });
+
+  test('a document whose provider gives no name is still picked', async () => {
+    picker.mockResolvedValue({ canceled: false, result: { uri: addVideo(DOCUMENT) } });
+    native.displayName.mockRejectedValueOnce(new Error('Unsupported query'));
+    expect(await androidDocuments.pick()).toMatchObject({ name: null, ref: refTo(DOCUMENT) });
   });
 
   test('cancelling picks nothing', async () => {

@@ -38,10 +38,11 @@ export function createFrameReader(stream: FrameStream): FrameReader {
     holdsFrame = false;
     if (state === 'ended' || minMs === Infinity) return null;
     const fromMs = Math.max(positionMs, minMs) - ROUNDING_MS;
-    // A phone takes decoders away from an app in the background, so a running one gets a second try.
-    const ms = await (state === 'stopped' || (await canJump(fromMs))
-      ? restart(fromMs)
-      : stream.next(fromMs).catch(() => restart(fromMs)));
+    const startsAgain = state === 'stopped' || (await canJump(fromMs));
+    // A phone takes decoders away from an app in the background, so each step gets a second try.
+    const ms = await (startsAgain ? restart(fromMs) : stream.next(fromMs)).catch(() =>
+      restart(fromMs),
+    );
     state = ms === null ? 'ended' : 'running';
     holdsFrame = ms !== null;
     if (ms !== null) positionMs = ms + 2 * ROUNDING_MS;

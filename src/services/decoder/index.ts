@@ -4,6 +4,7 @@ import { SYNC_SAMPLE_RATE } from '../../constants/limits';
 import type { VideoDecoder } from '../../types/media';
 import { MediaError, toMediaError } from '../mediaError';
 import { HEAD_BYTES, unreadableFile, unsupportedCodec } from './diagnose';
+import { inForeground } from './foreground';
 import { sampleRange, THUMBNAIL_SIDE } from './format';
 import { createFrameReader, type FrameStream } from './frameReader';
 
@@ -28,10 +29,22 @@ async function explained<T>(uri: string, call: Promise<T>): Promise<T> {
   }
 }
 
+/** For a call that decodes, which fails if the app is left: it gets a second try on the return. */
+function resumed<T>(uri: string, call: () => Promise<T>): Promise<T> {
+  return explained(uri, call()).catch(async (error: MediaError) => {
+    if (error.reason !== 'decodeFailed') throw error;
+    await inForeground();
+    return explained(uri, call());
+  });
+}
+
 function frameStream(uri: string, handle: number): FrameStream {
   return {
     keyframeBefore: ms => native.keyframeBefore(handle, ms),
-    start: ms => explained(uri, native.startFrames(handle, Math.max(0, ms))),
+    async start(ms) {
+      await inForeground();
+      await explained(uri, native.startFrames(handle, Math.max(0, ms)));
+    },
     async next(minMs) {
       const ms = await native.nextFrame(handle, Math.max(0, minMs));
       return ms < 0 ? null : ms;
@@ -45,7 +58,7 @@ function frameStream(uri: string, handle: number): FrameStream {
   };
 }
 
-/** Decodes through the phone's own codecs. A uri is a `file://` or `content://` address. */
+/** Decodes through the phone's own codecs. A uri is an address that `library.locate` gave. */
 export const decoder: VideoDecoder = {
   async probe(uri) {
     const { unsupportedCodec: codec, ...info } = await explained(uri, native.probe(uri));
@@ -56,7 +69,7 @@ export const decoder: VideoDecoder = {
   async readAudio(uri, startMs, endMs) {
     const { first, count } = sampleRange(startMs, endMs);
     if (count === 0) return new Float32Array(0);
-    const bytes = await explained(uri, native.readPcm(uri, SYNC_SAMPLE_RATE, first, count));
+    const bytes = await resumed(uri, () => native.readPcm(uri, SYNC_SAMPLE_RATE, first, count));
     return new Float32Array(
       bytes.buffer,
       bytes.byteOffset,
@@ -75,7 +88,7 @@ export const decoder: VideoDecoder = {
   },
 
   async thumbnail(uri, atMs) {
-    const jpeg = await explained(uri, native.thumbnail(uri, atMs, THUMBNAIL_SIDE));
+    const jpeg = await resumed(uri, () => native.thumbnail(uri, atMs, THUMBNAIL_SIDE));
     return `data:image/jpeg;base64,${jpeg}`;
   },
 };

@@ -9,7 +9,8 @@ export const androidDocuments: VideoSource = {
   async pick() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['video/*'] });
     if (!file) return null;
-    return examine(file.uri, file.uri, await native.displayName(file.uri));
+    // A provider need not answer questions about its documents.
+    return examine(file.uri, file.uri, await native.displayName(file.uri).catch(() => null));
   },
 
   async locate({ uri }) {
