@@ -1,4 +1,5 @@
 import { quantile, type Grey } from './grey';
+import type { Landmark } from './landmarks';
 
 /**
  * How the scenery moves from one image to another. The pixel that is (x, y) from the centre moves
@@ -14,23 +15,10 @@ export interface CameraMotion {
   misfit: number;
 }
 
-/** A pixel on an edge: its place, its brightness and its gradient per pixel. */
-export interface Landmark {
-  index: number;
-  x: number;
-  y: number;
-  level: number;
-  gx: number;
-  gy: number;
-}
-
 export const NO_MOTION: CameraMotion = { dx: 0, dy: 0, zoom: 0, turn: 0, gain: 1, misfit: 0 };
 
-/** One landmark a tile spreads them evenly, so that a dancer's many edges cannot outvote the room. */
-const TILES = 170;
 /** A prime, so that the pixels that tell the exposure do not line up with the rows. */
 const GAIN_STEP = 149;
-const MIN_GRADIENT = 6;
 const MIN_LANDMARKS = 12;
 const NOISE_LEVELS = 4;
 const NOISE_SQUARED = NOISE_LEVELS ** 2;
@@ -51,38 +39,6 @@ const FIT_REACHES = [2, 1.5, 1, 0.7, 0.5, 0.4, 0.3];
 const SETTLED = 0.05;
 /** Holds a parameter that the scene leaves open, such as a slide along stripes. */
 const DAMPING = 0.5;
-
-export function findLandmarks({ w, h, data }: Grey): Landmark[] {
-  const tile = Math.max(4, Math.round(Math.sqrt((w * h) / TILES)));
-  const landmarks: Landmark[] = [];
-  for (let top = 2; top + tile < h - 1; top += tile) {
-    for (let left = 2; left + tile < w - 1; left += tile) {
-      let best = MIN_GRADIENT;
-      let index = -1;
-      // A tile's two diagonals meet any edge that crosses it.
-      for (let k = 0; k < tile; k++) {
-        const i = (top + k) * w + left + (k & 1 ? k : tile - 1 - k);
-        const gx = data[i + 1] - data[i - 1];
-        const gy = data[i + w] - data[i - w];
-        const steepness = (gx < 0 ? -gx : gx) + (gy < 0 ? -gy : gy);
-        if (steepness > best) {
-          best = steepness;
-          index = i;
-        }
-      }
-      if (index < 0) continue;
-      landmarks.push({
-        index,
-        x: (index % w) - w / 2,
-        y: Math.floor(index / w) - h / 2,
-        level: data[index],
-        gx: (data[index + 1] - data[index - 1]) / 2,
-        gy: (data[index + w] - data[index - w]) / 2,
-      });
-    }
-  }
-  return landmarks;
-}
 
 /** The most that the motion moves any pixel, near enough. */
 export function travelOf(motion: CameraMotion, { w, h }: Grey): number {

@@ -1,6 +1,7 @@
-import { estimateCameraMotion, findLandmarks } from './cameraMotion';
+import { estimateCameraMotion } from './cameraMotion';
 import { movedEdges } from './change';
 import { contrastOf, quantile, steepnessAt, type Grey } from './grey';
+import { findLandmarks } from './landmarks';
 
 /** Compression noise stays under this many grey levels. */
 const MIN_LEVELS = 4;

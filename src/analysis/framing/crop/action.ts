@@ -11,11 +11,14 @@ const MIN_SEEN_SHARE = 0.25;
 const MARGIN_SIDE = 0.15;
 const MARGIN_TOP = 0.13;
 const MARGIN_BOTTOM = 0.06;
+/** Three coarse pixels, which a tiny dancer's limbs may not show in. A share of the frame's √area. */
+const MIN_MARGIN = 0.025;
 /** With moments this far apart, whole moves go unseen, and the margins above and beside double. */
 const SPARSE_MS = 4000;
 /** In a short clip a foot may never move. The margin below gains this time over the clip's. */
 const PLANTED_MS = 400;
 const MAX_PLANTED_MARGIN = 0.2;
+/** Times the action's width and height. */
 const SURROUNDINGS = 1.4;
 
 /** The action with enough of the room round it to follow the camera by. */
@@ -37,9 +40,11 @@ export function findAction(sightings: Sighting[], region: Rect, video: VideoShap
   );
   const spanMs = sightings[sightings.length - 1].tMs - sightings[0].tMs;
   const unseen = 1 + clamp(spanMs / sightings.length / SPARSE_MS, 0, 1);
-  const side = (unseen * MARGIN_SIDE * height * video.height) / video.width;
-  const top = unseen * MARGIN_TOP * height;
-  const bottom = (MARGIN_BOTTOM + Math.min(MAX_PLANTED_MARGIN, PLANTED_MS / spanMs)) * height;
+  const least = MIN_MARGIN * Math.sqrt(video.width / video.height);
+  const margin = (heights: number) => Math.max(least, heights * height);
+  const side = (margin(unseen * MARGIN_SIDE) * video.height) / video.width;
+  const top = margin(unseen * MARGIN_TOP);
+  const bottom = margin(MARGIN_BOTTOM + Math.min(MAX_PLANTED_MARGIN, PLANTED_MS / spanMs));
   return intersection(
     { x: reach.x - side, y: reach.y - top, w: reach.w + 2 * side, h: reach.h + top + bottom },
     region,

@@ -25,15 +25,12 @@ interface LineLook {
   alive: number;
 }
 
-/** Frames in which each line is read. Only a seam is checked in all of them. */
-const SURVEY_FRAMES = 5;
-const SURVEY_LINE_STEP = 2;
-const SURVEY_POINTS = 32;
-/** A second difference above this, in grey levels, is sharper than any blurred bar. */
-const DETAIL_LEVELS = 7;
-const CHANGE_LEVELS = 5;
-const BLANK_LEVELS = 2;
-const SEAM_LEVELS = 4;
+/** A side is surveyed in a few frames, on every other line. Only a seam is checked in all frames. */
+const SURVEY = { frames: 5, lineStep: 2, points: 32 };
+/** In grey levels. `detail` is a second difference that no blurred bar reaches. */
+const LEVELS = { detail: 7, change: 5, blank: 2, seam: 4 };
+/** A seam's step is this many times the slope of the bar beside it. */
+const SEAM_ABRUPTNESS = 4;
 /** A seam takes up to this many lines, once it has been compressed and resampled. */
 const SEAM_WIDTH = 2;
 const MIN_BAR_LINES = 4;
@@ -45,13 +42,14 @@ const MAX_ALIVE_LINES = 0.5;
 const MAX_ALIVE_IN_BLUR = 0.1;
 /** Nothing sharp crosses a seam, as a dancer crosses any line of the room. */
 const MAX_CROSSED = 0.005;
+/** The share of a blurred bar that changes between the survey's frames. */
 const MIN_PLAYING = 0.1;
 /** The share of its line that a seam covers. Beside a blank bar it may be only a small inset's. */
 const MIN_SEAM = { blank: 0.2, blurred: 0.5, alone: 0.9 };
 
 function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
   const { inwards, along, length } = side;
-  const step = Math.ceil(length / SURVEY_POINTS);
+  const step = Math.ceil(length / SURVEY.points);
   let [detailed, changing, alive, count] = [0, 0, 0, 0];
   let before = frames[frames.length - 1].data;
   for (const [n, { data }] of frames.entries()) {
@@ -62,9 +60,9 @@ function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
       const level = data[i];
       const bend = data[i - along] + data[i + along] - 2 * level;
       const change = level - before[i];
-      const isChanging = change > CHANGE_LEVELS || change < -CHANGE_LEVELS;
+      const isChanging = Math.abs(change) > LEVELS.change;
       if (isChanging) changing++;
-      if (bend > DETAIL_LEVELS || bend < -DETAIL_LEVELS) {
+      if (Math.abs(bend) > LEVELS.detail) {
         detailed++;
         if (isChanging) alive++;
       }
@@ -77,14 +75,14 @@ function lookAlong(frames: Grey[], side: Side, line: number): LineLook {
 /** The share of `line` that is smooth up to there, and has a step in the next lines. */
 function seamShare(frames: Grey[], side: Side, line: number): number {
   const { inwards, along, length } = side;
-  const step = Math.ceil(length / SURVEY_POINTS);
+  const step = Math.ceil(length / SURVEY.points);
   let [stepped, count] = [0, 0];
   for (const { data } of frames) {
     let i = side.start + line * inwards;
     for (let k = 0; k < length; k += step, i += step * along, count++) {
       const slope = data[i] - data[i - SEAM_WIDTH * inwards];
       const jump = data[i + SEAM_WIDTH * inwards] - data[i];
-      if (jump * jump > SEAM_LEVELS * SEAM_LEVELS + 16 * slope * slope) stepped++;
+      if (Math.abs(jump) > Math.hypot(LEVELS.seam, SEAM_ABRUPTNESS * slope)) stepped++;
     }
   }
   return stepped / count;
@@ -100,18 +98,18 @@ interface Bar {
 
 /** Every strip along one side that could be a bar, the deepest first. */
 function findBars(frames: Grey[], side: Side): Bar[] {
-  const step = Math.ceil(frames.length / SURVEY_FRAMES);
+  const step = Math.ceil(frames.length / SURVEY.frames);
   const survey = frames.filter((_, i) => i % step === step >> 1);
   const glance = [survey[survey.length >> 1]];
   const sum = { detailed: 0, changing: 0, alive: 0 };
   const deepest = side.lines * (1 - MIN_PICTURE_SHARE) - SEAM_WIDTH;
   const bars: Bar[] = [];
   for (let line = 0; line < deepest && sum.alive < MAX_ALIVE_LINES; line++) {
-    if (line % SURVEY_LINE_STEP === 0) {
+    if (line % SURVEY.lineStep === 0) {
       const look = lookAlong(survey, side, line);
-      sum.detailed += SURVEY_LINE_STEP * look.detailed;
-      sum.changing += SURVEY_LINE_STEP * look.changing;
-      sum.alive += SURVEY_LINE_STEP * look.alive;
+      sum.detailed += SURVEY.lineStep * look.detailed;
+      sum.changing += SURVEY.lineStep * look.changing;
+      sum.alive += SURVEY.lineStep * look.alive;
     }
     if (line < MIN_BAR_LINES - SEAM_WIDTH || sum.detailed > MAX_DETAILED * line) continue;
     // One frame rules out nearly every line.
@@ -130,13 +128,13 @@ function findBars(frames: Grey[], side: Side): Bar[] {
 
 /** Whether nearly all of a line is one grey in every frame, as no filmed wall is. */
 function isBlank(frames: Grey[], side: Side, line: number): boolean {
-  const step = Math.ceil(side.length / SURVEY_POINTS);
+  const step = Math.ceil(side.length / SURVEY.points);
   const first = side.start + line * side.inwards;
   const grey = frames[0].data[first + (side.length >> 1) * side.along];
   let [same, count] = [0, 0];
   for (const { data } of frames) {
     for (let k = 0; k < side.length; k += step, count++) {
-      if (Math.abs(data[first + k * side.along] - grey) <= BLANK_LEVELS) same++;
+      if (Math.abs(data[first + k * side.along] - grey) <= LEVELS.blank) same++;
     }
   }
   return same >= 0.9 * count;

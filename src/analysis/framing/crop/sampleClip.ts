@@ -29,7 +29,7 @@ export const AT_PHONE_WITHIN_MS = 2500;
 /** Even times from 0 to `lastMs`. Where they are sparse, the walk to the phone gets some of its own. */
 function momentTimes(lastMs: number): number[] {
   const gaps = Math.min(MAX_MOMENTS - 1, Math.ceil(lastMs / (2 * PAIR_GAP_MS)));
-  const even = Array.from({ length: gaps + 1 }, (_, k) => k && (k * lastMs) / gaps);
+  const even = Array.from({ length: gaps + 1 }, (_, k) => (k * lastMs) / Math.max(1, gaps));
   if (lastMs <= gaps * AT_PHONE_WITHIN_MS) return even;
   const atPhone = [0.4, 0.8].map(share => share * AT_PHONE_WITHIN_MS);
   return [...even, ...atPhone, ...atPhone.map(tMs => lastMs - tMs)].sort((a, b) => a - b);

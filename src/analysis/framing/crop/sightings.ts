@@ -4,13 +4,13 @@ import type { Pacer } from '../../pacer';
 import { findBlobs, type Blob } from '../../vision/blobs';
 import {
   estimateCameraMotion,
-  findLandmarks,
   NO_MOTION,
   travelOf,
   type CameraMotion,
 } from '../../vision/cameraMotion';
 import { movedEdges } from '../../vision/change';
 import { cutOut, quantile, toFrameSpace, type Grey } from '../../vision/grey';
+import { findLandmarks } from '../../vision/landmarks';
 import { sweptColumns } from '../../vision/sweep';
 import { changeThreshold } from '../../vision/threshold';
 import { FINE_RATIO, type Moment } from './sampleClip';

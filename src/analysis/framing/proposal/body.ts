@@ -17,6 +17,7 @@ interface Body {
   mass: number;
 }
 
+/** Enough for a dancer between a mirror and a neighbour. */
 const CANDIDATES = 3;
 /** In pixels: about half a limb's breadth. */
 const BLUR = 3;
@@ -39,8 +40,9 @@ const MAX_LEGS = 2;
 const MIN_MASS = 12;
 /** With less of all the motion than this, a body is one of a crowd. */
 const MIN_MASS_SHARE = 0.12;
-/** In heights: the most that one person fills from head to foot, and their usual breadth. */
-const MAX_BREADTH = 0.8;
+/** In heights: the most and least that one person fills from head to foot, and their usual breadth. */
+const MAX_BREADTH = 0.7;
+const MIN_TRUNK = 0.15;
 const PERSON_BREADTH = 0.4;
 /** A column is filled when its top, middle and bottom thirds each hold this much of the outline. */
 const FULL_MASS = 0.3;
@@ -71,16 +73,28 @@ function rowsOf(strip: Dot[], width: number, image: Grey): Span {
   return reach(Math.max(width, lengthOf(reach(width))));
 }
 
-/** Narrows the columns of dancers who stand shoulder to shoulder to those of the liveliest. */
+/** The runs of columns that the outline fills from head to foot, as limbs alone do not. */
+function fullColumns(group: Dot[], [top, bottom]: Span, width: number): Span[] {
+  const third = (bottom - top) / 3;
+  const bands = [0, 1, 2].map(k => within(group, 'y', [top + k * third, top + (k + 1) * third]));
+  const profiles = bands.map(band => profileOf(band, 'x', width, BLUR));
+  const runs: Span[] = [];
+  for (let x = 0; x < width; x++) {
+    if (profiles.some(profile => profile[x] < FULL_MASS)) continue;
+    const run = runs.at(-1);
+    if (run?.[1] === x - 1) run[1] = x;
+    else runs.push([x, x]);
+  }
+  return runs;
+}
+
+/** Narrows the columns of dancers who touch to those of the liveliest. */
 function onePerson(group: Dot[], span: Span, image: Grey): Span {
   const rows = rowsOf(group, lengthOf(span), image);
   const height = lengthOf(rows);
-  const thirds = [0, 1, 2].map(k => {
-    const band = within(group, 'y', [rows[0] + (k * height) / 3, rows[0] + ((k + 1) * height) / 3]);
-    return profileOf(band, 'x', image.w, BLUR);
-  });
-  const isFull = (x: number) => thirds.every(third => third[x] >= FULL_MASS);
-  if (thirds[0].filter((_, x) => isFull(x)).length <= MAX_BREADTH * height) return span;
+  const runs = fullColumns(group, rows, image.w).filter(run => lengthOf(run) >= MIN_TRUNK * height);
+  if (runs.length === 0 || runs[runs.length - 1][1] - runs[0][0] <= MAX_BREADTH * height)
+    return span;
   const half = Math.round((PERSON_BREADTH * height) / 2);
   const peak = peakOf(profileOf(group, 'x', image.w, half));
   return [peak - half, peak + half];

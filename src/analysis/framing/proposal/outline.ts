@@ -1,19 +1,15 @@
 import type { Pacer } from '../../pacer';
-import {
-  estimateCameraMotion,
-  findLandmarks,
-  NO_MOTION,
-  type CameraMotion,
-} from '../../vision/cameraMotion';
+import { estimateCameraMotion, NO_MOTION, type CameraMotion } from '../../vision/cameraMotion';
 import { movedEdges } from '../../vision/change';
 import { steepnessAt, type Grey } from '../../vision/grey';
+import { findLandmarks } from '../../vision/landmarks';
 import type { Dot } from '../../vision/profile';
 import { changeThreshold } from '../../vision/threshold';
 
 /** Several frames have to agree, so each may be judged by a lower threshold than the crop's. */
 const THRESHOLD_SHARE = 0.7;
-/** An edge that belongs to the first frame is at least this many thresholds steep there. */
-const OWN_EDGE = 1.5;
+/** An edge weighs in full from this many thresholds. Softer ones are shadows and the floor's gloss. */
+const FULL_EDGE = 10;
 /** A frame that misfits the first by this many pixels has half a vote. */
 const HALF_VOTE_MISFIT = 0.3;
 
@@ -41,13 +37,11 @@ export async function movingOutline(frames: Grey[], pacer: Pacer): Promise<Dot[]
     const vote = 1 / (1 + (motion.misfit / HALF_VOTE_MISFIT) ** 2);
     allVotes += vote;
     for (const i of movedEdges(first, frames[k], motion, threshold).indices) {
-      if (vote > 0 && steepnessAt(first, i) >= OWN_EDGE * threshold)
-        votes.set(i, (votes.get(i) ?? 0) + vote);
+      votes.set(i, (votes.get(i) ?? 0) + vote);
     }
   }
-  return Array.from(votes, ([i, count]) => ({
-    x: i % w,
-    y: Math.floor(i / w),
-    weight: (count / allVotes) ** 2,
-  }));
+  return Array.from(votes, ([i, count]) => {
+    const sharpness = Math.min(1, steepnessAt(first, i) / (FULL_EDGE * threshold));
+    return { x: i % w, y: Math.floor(i / w), weight: sharpness * (count / allVotes) ** 2 };
+  }).filter(({ weight }) => weight > 0);
 }
