@@ -4,7 +4,7 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 import { dancerBox } from '../../scripts/scene/dancer';
 import { isTakeTop, REFERENCE, TAKE } from '../../scripts/scene/sample';
-import { centreOf, settledBox, touch, video } from './app';
+import { centreOf, expect, settledBox, touch, video } from './app';
 
 type Pane = 'A' | 'B';
 
@@ -81,8 +81,9 @@ export async function takeTopIn(page: Page, pane: Pane) {
   return { x: clip.x + sum.x / sum.area, y: clip.y + sum.y / sum.area, area: sum.area };
 }
 
-/** Waits until the sample take's smart crop has eased in. */
+/** Waits until both smart crops have eased in. */
 export async function smartCropReady(page: Page) {
-  await page.getByRole('button', { name: 'Whole frame B' }).waitFor({ timeout: 60_000 });
+  await expect(page.locator('[role=img][aria-busy=false]')).toHaveCount(2, { timeout: 60_000 });
+  await settledBox(video(page, 'A'));
   await settledBox(video(page, 'B'));
 }

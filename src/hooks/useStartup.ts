@@ -7,12 +7,13 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { fonts } from '../constants/theme';
 import { NewerDatabaseError } from '../services/database/connection';
-import { claimStorage, restart } from '../services/instance';
+import { claimStorage } from '../services/instance';
 import { startEntitlement } from '../stores/entitlement';
 import { loadSessions } from '../stores/sessions';
 import { loadSettings } from '../stores/settings';
 
-export type StartupState = 'loading' | 'ready' | 'otherTab' | 'newerData' | 'unreadable';
+export type StartupFault = 'otherTab' | 'newerData' | 'unreadable';
+type StartupState = 'loading' | 'ready' | StartupFault;
 
 async function loadStoredData(): Promise<StartupState> {
   await loadSettings();
@@ -26,7 +27,7 @@ async function loadStoredData(): Promise<StartupState> {
   }
 }
 
-export function useStartup(): { state: StartupState; retry(): void } {
+export function useStartup(): StartupState {
   const [state, setState] = useState<StartupState>('loading');
   const [fontsLoaded, fontError] = useFonts({
     [fonts.regular]: Inter_400Regular,
@@ -36,5 +37,5 @@ export function useStartup(): { state: StartupState; retry(): void } {
     MaterialDesignIcons,
   });
   useEffect(() => void loadStoredData().then(setState), []);
-  return { state: fontsLoaded || fontError ? state : 'loading', retry: restart };
+  return fontsLoaded || fontError ? state : 'loading';
 }

@@ -40,7 +40,7 @@ export function TrackStatus(props: Props): ReactNode {
   const { t } = useTranslation();
   const { pane, track } = props;
   const message = messageFor(props);
-  const percent = Math.floor(100 * track.progress);
+  const percent = 100 * track.progress;
   return (
     <>
       {track.otherPaneHasIt && <ProHint feature="targets" text={t('tracking.oneAtATime')} />}
@@ -54,7 +54,7 @@ export function TrackStatus(props: Props): ReactNode {
           aria-label={t('tracking.progress', { pane })}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={percent}
+          aria-valuenow={Math.floor(percent)}
           style={styles.bar}
         >
           <View

@@ -104,6 +104,7 @@ export function VideoPane(props: Props): ReactNode {
             accessible
             collapsable={false}
             role="img"
+            aria-busy={props.cropping}
             aria-label={t('player.picture', { pane })}
             accessibilityActions={[{ name: 'activate', label: t('player.toggleControls') }]}
             onAccessibilityAction={props.onTap}

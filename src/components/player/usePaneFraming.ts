@@ -13,6 +13,8 @@ export interface PaneFraming {
   still: Rect;
   /** The user has zoomed or panned away from the smart crop. */
   byHand: boolean;
+  /** The smart crop is still being found. */
+  cropping: boolean;
   /** Null goes back to the smart crop. */
   onFraming(framing: Framing | null): void;
 }
@@ -42,6 +44,7 @@ export function usePaneFraming(options: Options): PaneFraming {
     limits,
     still,
     byHand: framing !== null,
+    cropping: crop === null,
     onFraming: next => updateSession(session.id, { [`framing${pane}`]: next }),
   };
 }

@@ -14,7 +14,8 @@ export const common = {
   openSettings: 'Open system settings',
   seconds: '{{seconds}} s',
   saveFailed: 'Couldn’t save that change. Free up some storage, then try again.',
-  startup: {
+  halt: {
+    crashed: 'Something went wrong. Your sessions are safe.',
     otherTab: 'The app is open in another tab. Close that tab, then try again.',
     newerData:
       'Your sessions were saved by a newer version of the app. Update the app to open them. Nothing has been deleted.',

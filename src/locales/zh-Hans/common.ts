@@ -16,7 +16,8 @@ export const common: typeof english = {
   openSettings: '前往系统设置',
   seconds: '{{seconds}} 秒',
   saveFailed: '这项更改没能保存。请清理一些存储空间后重试。',
-  startup: {
+  halt: {
+    crashed: '出了点问题，你的练习记录都还在。',
     otherTab: '应用已在另一个标签页中打开。请先关闭那个标签页，再重试。',
     newerData: '你的练习记录由更新版本的应用保存，请更新应用后再打开。没有删除任何内容。',
     unreadable: '暂时无法打开练习记录，但没有删除任何内容。请确认还有可用的存储空间，然后重试。',
