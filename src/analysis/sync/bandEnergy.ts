@@ -1,20 +1,15 @@
-import { SYNC_SAMPLE_RATE } from '../../constants/limits';
-import { binPlaces, createComplex, fft, hannWindow } from './fft';
+import { binPlaces, createComplex, fft } from './fft';
 import { FRAME, HOP } from './units';
 
-const LOW_HZ = 100;
-const HIGH_HZ = 3900;
-/** Bands are evenly spaced below this frequency, and logarithmically above it. */
-const KNEE_HZ = 700;
-export const BAND_COUNT = 64;
+/**
+ * Bands are two bins (31 Hz) wide, from 312 to 3,812 Hz. They are narrow enough to tell notes
+ * apart, and leave out the range where feet and ventilation drown a small speaker.
+ */
+export const BAND_COUNT = 112;
+const FIRST_BIN = 20;
 
-/** The first bin of each band, and the end of the last. */
-const EDGES = Array.from({ length: BAND_COUNT + 1 }, (_, band) => {
-  const ratio = (HIGH_HZ + KNEE_HZ) / (LOW_HZ + KNEE_HZ);
-  const hz = (LOW_HZ + KNEE_HZ) * ratio ** (band / BAND_COUNT) - KNEE_HZ;
-  return Math.round((hz * FRAME) / SYNC_SAMPLE_RATE);
-});
-const WINDOW = hannWindow(FRAME);
+/** Its square overlaps to a constant at half a frame, so no moment counts for less. */
+const SINE_WINDOW = Float64Array.from({ length: FRAME }, (_, i) => Math.sin((Math.PI * i) / FRAME));
 const scratch = createComplex(FRAME);
 
 /** Measures the frame at `start` and the one after it, as the two halves of one complex transform. */
@@ -25,7 +20,7 @@ export function measureFramePair(
   second: Float64Array,
 ): void {
   const { re, im } = scratch;
-  const window = WINDOW;
+  const window = SINE_WINDOW;
   const size = FRAME;
   for (let i = 0, p = start, q = start + HOP; i < size; i++) {
     const weight = window[i];
@@ -34,10 +29,10 @@ export function measureFramePair(
   }
   fft(scratch);
   const places = binPlaces(size);
-  for (let band = 0, bin = EDGES[0]; band < BAND_COUNT; band++) {
+  for (let band = 0, bin = FIRST_BIN, bands = BAND_COUNT; band < bands; band++) {
     let firstSum = 0;
     let secondSum = 0;
-    for (const end = EDGES[band + 1]; bin < end; bin++) {
+    for (const end = bin + 2; bin < end; bin++) {
       const up = places[bin];
       const down = places[size - bin];
       const upRe = re[up];

@@ -1,13 +1,37 @@
-import { SYNC_MIN_CONFIDENCE } from '../../constants/limits';
 import type { Pacer } from '../pacer';
+import { examinePeak, type Candidate } from './candidate';
 import { correlateBands } from './correlateBands';
+import { findPeaks, type Peak } from './peaks';
 import type { ClipSound, OnProgress, SyncResult } from './types';
 import { HOP_MS } from './units';
+import { decide } from './verdict';
 
-const MIN_FRAMES = 60;
-const NOISE_HEIGHT = 5;
+/** About a second. */
+const MIN_FRAMES = 32;
+/** A peak under this share of the highest can neither win nor tie. */
+const CONTENDER_SHARE = 0.6;
+/** Weak peaks are never listed as repeats, so only the first few of them matter. */
+const WEAK_HEIGHT = 8;
+const MAX_WEAK = 3;
+/** Peaks beyond the limit can only veto, and the highest do that. */
+const MAX_OUTSIDE = 2;
+/** Echo can push a peak this far past the limit. */
+const ECHO_MS = 100;
+/** The correlation's share of the progress. */
+const CORRELATION_SHARE = 0.8;
 
-/** Finds where B's music lies in A's, at most `maxOffsetMs` apart. */
+/** The peaks that are worth a look at the waveform. Most often that is only the highest. */
+function contendersOf(peaks: Peak[], maxOffsetMs: number): Peak[] {
+  const high = peaks.filter(
+    ({ height }, rank) =>
+      height >= CONTENDER_SHARE * peaks[0].height && (rank < MAX_WEAK || height >= WEAK_HEIGHT),
+  );
+  const outside = high.filter(({ lag }) => Math.abs(lag) * HOP_MS > maxOffsetMs + ECHO_MS);
+  if (outside.length === high.length) return [];
+  return high.filter(peak => outside.indexOf(peak) < MAX_OUTSIDE);
+}
+
+/** Finds the offset, of at most `maxOffsetMs` either way, at which B's music is A's. */
 export async function matchClips(
   a: ClipSound,
   b: ClipSound,
@@ -15,29 +39,21 @@ export async function matchClips(
   pacer: Pacer,
   onProgress: OnProgress = () => {},
 ): Promise<SyncResult> {
-  const framesA = a.bands[0].length;
-  const framesB = b.bands[0].length;
-  if (Math.min(framesA, framesB) < MIN_FRAMES) return { kind: 'none' };
-  const heights = (await correlateBands(a.bands, b.bands, pacer, onProgress)).map((sum, i) => {
-    const overlap = Math.min(i, framesA, framesB, framesA + framesB - i);
-    return overlap < MIN_FRAMES ? 0 : sum / 24 ** 2 / Math.sqrt(overlap * a.bands.length);
+  if (Math.min(a.bands[0].length, b.bands[0].length) < MIN_FRAMES) return { kind: 'none' };
+  const correlation = await correlateBands(a.bands, b.bands, pacer, share =>
+    onProgress(CORRELATION_SHARE * share),
+  );
+  const peaks = await findPeaks(correlation, a, b, pacer);
+  const contenders = contendersOf(peaks, maxOffsetMs);
+  const candidates: Candidate[] = [];
+  for (const peak of contenders) {
+    candidates.push(await examinePeak(a, b, peak, pacer));
+    onProgress(1 - (1 - CORRELATION_SHARE) * (1 - candidates.length / contenders.length));
+  }
+  const next = peaks.find(({ height }) => height < CONTENDER_SHARE * peaks[0].height);
+  return decide(candidates, {
+    maxOffsetMs,
+    unheardMs: Math.max(a.durationMs - a.spanMs, b.durationMs - b.spanMs),
+    nextHeight: next?.height ?? 0,
   });
-  const peaks: { offsetMs: number; height: number }[] = [];
-  heights.forEach((height, i) => {
-    const [left, right] = [heights[i - 1], heights[i + 1]];
-    if (height < NOISE_HEIGHT || height <= left || height < right) return;
-    const shift = (left - right) / (2 * (left - 2 * height + right));
-    peaks.push({ offsetMs: Math.round((i - framesA + shift) * HOP_MS), height });
-  });
-  const [best, next] = peaks.sort((x, y) => y.height - x.height);
-  if (!best || Math.abs(best.offsetMs) > maxOffsetMs) return { kind: 'none' };
-  const confidence = Math.min(1, 2 * (1 - (next?.height ?? NOISE_HEIGHT) / best.height));
-  if (confidence >= SYNC_MIN_CONFIDENCE)
-    return { kind: 'match', offsetMs: best.offsetMs, confidence };
-  const candidatesMs = peaks
-    .filter(peak => peak.height > Math.max(0.85 * best.height, 2 * NOISE_HEIGHT))
-    .map(peak => peak.offsetMs)
-    .filter(offsetMs => Math.abs(offsetMs) <= maxOffsetMs)
-    .sort((x, y) => x - y);
-  return candidatesMs.length > 1 ? { kind: 'repeats', candidatesMs } : { kind: 'none' };
 }

@@ -1,21 +1,30 @@
-/** How sharply the sound rises, 0–1, every `stepMs` from the start of the clip. */
+import type { Pacer } from '../pacer';
+
+/** How sharply the sound rises, 0–1. Value i belongs to the moment i × `stepMs` of the clip. */
 export interface OnsetCurve {
   stepMs: number;
   strength: Float32Array;
 }
 
-/** Everything about one clip that can be worked out before the other is known. */
-export interface ClipSound {
-  /** How much of the clip was analysed, from its start. */
-  spanMs: number;
-  onsets: OnsetCurve;
+export interface BandEnvelopes {
   /** The onset envelope of each frequency band, one value a frame. */
   bands: Int8Array[];
-  /** Mono samples, by sample index. */
-  samples(start: number, end: number): Promise<Float32Array>;
+  /** The sum of their squares over all frames before each index, up to the frame count. */
+  energyBefore: Float64Array;
 }
 
-/** Offsets are B's position minus A's. */
+/** Everything about one clip that can be worked out before the other is known. */
+export interface ClipSound extends BandEnvelopes {
+  /** How much of the clip was analysed, from its start. */
+  spanMs: number;
+  /** The length of the whole clip. */
+  durationMs: number;
+  onsets: OnsetCurve;
+  /** Mono samples, by sample index. */
+  samples(start: number, end: number, pacer: Pacer): Promise<Float32Array>;
+}
+
+/** Offsets are B's position minus A's. Candidates are in ascending order. */
 export type SyncResult =
   | { kind: 'match'; offsetMs: number; confidence: number }
   | { kind: 'repeats'; candidatesMs: number[] }
