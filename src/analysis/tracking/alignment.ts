@@ -6,7 +6,7 @@ import { holds, type Edges, type Transform } from './grid';
 export interface Luma {
   w: number;
   h: number;
-  values: Uint8Array | Float32Array;
+  values: Uint8Array | Int16Array;
 }
 
 /** A sharp point of the reference picture, with its brightness and that brightness's slope. */
@@ -35,20 +35,24 @@ const SETTLED_PIXELS = 0.03;
 /** Holds still whatever the points say nothing about, such as sliding along a bare skirting board. */
 const STIFFNESS = 1;
 
-/** The sharpest point on the diagonal of each `tile`-wide square of `area`, outside `avoid`. */
+/**
+ * The sharpest point on the diagonal of each `tile`-wide square of `area`, outside `avoid`. `unit` is
+ * what one level of brightness is stored as.
+ */
 export function pickLandmarks(
   { w, values }: Luma,
   area: Edges,
   avoid: Edges,
   tile: number,
   usable: (index: number) => boolean,
+  unit = 1,
 ): Landmark[] {
   const landmarks: Landmark[] = [];
   for (let top = area.top + 1; top + tile < area.bottom; top += tile) {
     for (let left = area.left + 1; left + tile < area.right; left += tile) {
       if (holds(avoid, left + (tile >> 1), top + (tile >> 1))) continue;
       let best = -1;
-      let sharpest = 4 * MIN_SHARPNESS;
+      let sharpest = 4 * MIN_SHARPNESS * unit * unit;
       for (let step = 0, i = top * w + left; step < tile; step++, i += w + 1) {
         const across = values[i + 1] - values[i - 1];
         const down = values[i + w] - values[i - w];
@@ -62,9 +66,9 @@ export function pickLandmarks(
       landmarks.push({
         x: best % w,
         y: (best / w) | 0,
-        value: values[best],
-        slopeX: (values[best + 1] - values[best - 1]) / 2,
-        slopeY: (values[best + w] - values[best - w]) / 2,
+        value: values[best] / unit,
+        slopeX: (values[best + 1] - values[best - 1]) / (2 * unit),
+        slopeY: (values[best + w] - values[best - w]) / (2 * unit),
       });
     }
   }

@@ -1,4 +1,15 @@
+import { lerp } from '../geometry';
 import { longerSide, mapEdges, type Edges, type Transform } from './grid';
+
+// How fast each measure follows what is seen, per frame.
+const SPEED_RATE = 0.41;
+const WIDTH_RATE = 0.08;
+const SIZE_RATE = 0.05;
+const STATURE_RATE = 0.005;
+/** How fast the size returns to the stature, which keeps it from creeping after shadows. */
+const SIZE_RETURN = 0.01;
+/** A box wider than this share of the size is limbs, not body. */
+const MAX_WIDTH = 0.35;
 
 /** Where the dancer is, in cells. */
 export interface Body {
@@ -7,22 +18,17 @@ export interface Body {
   axis: number;
   /** Of the axis, in cells a frame. */
   speed: number;
-  /** The box's usual width, and its usual longer side. Both change slowly. */
+  /** The body's usual width. */
   width: number;
+  /** The box's longer side, over the last seconds and over the last half minute. */
   size: number;
   stature: number;
 }
 
 export function bodyIn(box: Edges): Body {
+  const size = longerSide(box);
   const width = box.right - box.left;
-  return {
-    box,
-    axis: box.left + width / 2,
-    speed: 0,
-    width,
-    size: longerSide(box),
-    stature: longerSide(box),
-  };
+  return { box, axis: box.left + width / 2, speed: 0, width, size, stature: size };
 }
 
 export function mapBody(transform: Transform, body: Body): Body {
@@ -32,7 +38,28 @@ export function mapBody(transform: Transform, body: Body): Body {
     axis: x + scale * body.axis,
     speed: scale * body.speed,
     width: scale * body.width,
-    stature: scale * body.stature,
     size: scale * body.size,
+    stature: scale * body.stature,
+  };
+}
+
+export function slideTo(body: Body, axis: number): Body {
+  return mapBody({ x: axis - body.axis, y: 0, scale: 1 }, body);
+}
+
+/**
+ * The body a frame later, where it was found on `axis` and in `box`. `haste` (0–1) is the least rate
+ * at which its size follows, for when that was only a guess.
+ */
+export function advanceBody(body: Body, axis: number, box: Edges, haste: number): Body {
+  const seen = lerp(body.size, longerSide(box), Math.max(haste, SIZE_RATE));
+  const size = lerp(seen, body.stature, SIZE_RETURN);
+  return {
+    box,
+    axis,
+    speed: lerp(body.speed, axis - body.axis, SPEED_RATE),
+    width: lerp(body.width, Math.min(MAX_WIDTH * size, box.right - box.left), WIDTH_RATE),
+    size,
+    stature: lerp(body.stature, size, Math.max(haste, STATURE_RATE)),
   };
 }

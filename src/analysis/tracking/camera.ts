@@ -1,6 +1,6 @@
 // Follows the camera from frame to frame on a thumbnail of the whole picture, and notices cuts.
 
-import { align, pickLandmarks, travel, type Levels, type Luma } from './alignment';
+import { align, pickLandmarks, travel, type Landmark, type Levels, type Luma } from './alignment';
 import { compose, grow, IDENTITY, invert, mapEdges, type Edges, type Transform } from './grid';
 
 const LEVELS = 3;
@@ -8,9 +8,14 @@ const LEVELS = 3;
 const TILES = [6, 3, 2];
 /** Less motion than this, in thumbnail pixels, is noise; the plate's own alignment picks it up. */
 const STILL_PIXELS = 0.1;
-/** A cut leaves this much of the picture's contrast unexplained, beyond what has been usual. */
-const CUT_MISMATCH = 0.22;
-const USUAL_RATE = 0.3;
+/** The camera is also still if that keeps this much more of the edges than the estimate does. */
+const STILL_LEAD = 0.05;
+/** An edge's slope is at least this share of the picture's contrast, and is kept if its square changes by less than this share. */
+const EDGE_SLOPE = 0.12;
+const SAME_SLOPE = 0.2;
+/** A cut keeps less than this share of the edges, and suddenly: a whip pan loses them for frames on end. */
+const CUT_KEPT = 0.12;
+const MIN_EDGES = 10;
 
 interface Thumbnail {
   pyramid: Luma[];
@@ -19,6 +24,9 @@ interface Thumbnail {
 }
 
 export interface CameraMove {
+  /** The previous thumbnail, and what brings this one's brightness to it. */
+  before: Luma;
+  levels: Levels;
   /** From the previous thumbnail's pixels to this one's. */
   motion: Transform;
   cut: boolean;
@@ -54,27 +62,26 @@ function atLevel(motion: Transform, level: number): Transform {
   return compose(shrink(level), compose(motion, invert(shrink(level))));
 }
 
-/** The mean difference after alignment, each pixel's capped at `contrast`, as a share of that. */
-function mismatch(from: Luma, to: Luma, motion: Transform, levels: Levels, contrast: number) {
-  let [sum, count] = [0, 0];
-  for (let y = 0; y < from.h; y += 2) {
+/** The share of the edges that `motion` carries onto an edge of the same slope. */
+function edgesKept(edges: Landmark[], { w, h, values }: Luma, motion: Transform, gain: number) {
+  let [kept, tried] = [0, 0];
+  for (const { x, y, slopeX, slopeY } of edges) {
+    const toX = Math.floor(motion.x + motion.scale * (x + 0.5));
     const toY = Math.floor(motion.y + motion.scale * (y + 0.5));
-    if (toY < 0 || toY >= to.h) continue;
-    for (let x = 0; x < from.w; x += 2) {
-      const toX = Math.floor(motion.x + motion.scale * (x + 0.5));
-      if (toX < 0 || toX >= to.w) continue;
-      const seen = to.values[toY * to.w + toX] * levels.gain + levels.bias;
-      sum += Math.min(contrast, Math.abs(seen - from.values[y * from.w + x]));
-      count++;
-    }
+    if (toX < 1 || toY < 1 || toX >= w - 1 || toY >= h - 1) continue;
+    const i = toY * w + toX;
+    const offX = (gain * (values[i + 1] - values[i - 1])) / 2 - slopeX;
+    const offY = (gain * (values[i + w] - values[i - w])) / 2 - slopeY;
+    tried++;
+    if (offX * offX + offY * offY < SAME_SLOPE * (slopeX * slopeX + slopeY * slopeY)) kept++;
   }
-  return count === 0 ? 1 : sum / (count * contrast);
+  return kept / Math.max(tried, edges.length / 2, 1);
 }
 
 export class Camera {
   private previous: Thumbnail;
   private velocity = IDENTITY;
-  private usualMismatch: number | null = null;
+  private lastKept = 1;
 
   constructor(first: Luma) {
     this.previous = thumbnailOf(first);
@@ -87,26 +94,26 @@ export class Camera {
     const gain = from.deviation / to.deviation;
     const levels = { gain, bias: from.mean - gain * to.mean };
     let motion = this.velocity;
+    let landmarks: Landmark[] = [];
     for (let level = LEVELS - 1; level >= 0; level--) {
       const reference = from.pyramid[level];
       const area = { left: 0, top: 0, right: reference.w, bottom: reference.h };
       const avoid = grow(mapEdges(shrink(level), dancer), 1, 1);
-      const landmarks = pickLandmarks(reference, area, avoid, TILES[level], () => true);
+      landmarks = pickLandmarks(reference, area, avoid, TILES[level], () => true);
       const refined = align(landmarks, to.pyramid[level], levels, atLevel(motion, level));
       motion = atLevel(refined, -level);
     }
-    const unexplained = mismatch(
-      from.pyramid[1],
-      to.pyramid[1],
-      atLevel(motion, 1),
-      levels,
-      from.deviation,
+    const edges = landmarks.filter(
+      ({ slopeX, slopeY }) => Math.hypot(slopeX, slopeY) > EDGE_SLOPE * from.deviation,
     );
-    const usual = this.usualMismatch ?? unexplained;
-    const cut = unexplained > usual + CUT_MISMATCH;
-    this.usualMismatch = usual + USUAL_RATE * (unexplained - usual);
-    if (cut || travel(motion, luma.w, luma.h) < STILL_PIXELS) motion = IDENTITY;
+    const ifMoved = edgesKept(edges, luma, motion, gain);
+    const ifStill = edgesKept(edges, luma, IDENTITY, gain);
+    const kept = edges.length < MIN_EDGES ? this.lastKept : Math.max(ifMoved, ifStill);
+    const cut = kept < CUT_KEPT && this.lastKept > 2 * CUT_KEPT;
+    this.lastKept = kept;
+    const isStill = ifStill > ifMoved + STILL_LEAD || travel(motion, luma.w, luma.h) < STILL_PIXELS;
+    if (cut || isStill) motion = IDENTITY;
     this.velocity = motion;
-    return { motion, cut };
+    return { before: from.pyramid[0], levels, motion, cut };
   }
 }

@@ -1,166 +1,230 @@
-import { clamp } from '../geometry';
-import { Appearance, type View } from './appearance';
-import { bodyIn, mapBody, type Body } from './body';
+// Follows the dancer through one unbroken shot. Everything here is in cells.
+
+import { clamp, lerp } from '../geometry';
+import { advanceBody, bodyIn, mapBody, slideTo, type Body } from './body';
+import type { Costume } from './costume';
+import { Evidence } from './evidence';
+import type { Exposure } from './exposure';
 import {
-  cellsWithin,
   BODY_CELLS,
   CELLS,
+  cellsWithin,
   COLUMNS,
   invert,
-  longerSide,
-  mapEdges,
-  ROWS,
+  MIDDLE_ROW,
+  WHOLE_GRID,
   type Edges,
   type Transform,
+  type View,
 } from './grid';
-import { locate, type Neighbour } from './locate';
-import { cutOut, fitBox } from './outline';
+import { locate, type Sighting } from './locate';
+import type { Neighbour } from './neighbours';
+import { fitBox, holdStillEdges } from './outline';
+import { cutOut } from './silhouette';
+import type { Tones } from './tones';
 
-const STRENGTH_POW = 0.7;
-const LIKE_POW = 1;
-const LIKE_RATE = 0.04;
-const SETTLE_INT = 5;
-const RIGID_INT = 0;
-const SIZE_ANCHOR = 0.01;
-const STATURE_RATE = 0.005;
-const SHRINK_FLOOR = 0.05;
-const SHRINK_ACTIVE = 0.15;
+// Clarity is a sighting's presence and likeness against what is usual, so about 1 in plain view.
+
+/** The clarity that it takes to stay on the dancer, to take them up again, and to learn from them. */
 const KEEP = 0.3;
 const REGAIN = 0.6;
-const LEARN = 0.59;
-const USUAL_RATE = 0.064;
-const SPEED_RATE = 0.41;
-const WIDTH_RATE = 0.081;
-const SIZE_RATE = 0.049;
-const DOUBT_RATE = 0.3;
+const TEACH = 0.6;
+/** Presence swings more than likeness as a dancer moves, so it counts less, and only up to a point. */
+const PRESENCE_POWER = 0.7;
+const MAX_PRESENCE = 1.3;
+/** How fast what is usual follows the sightings, per frame. */
+const PRESENCE_RATE = 0.064;
+const LIKENESS_RATE = 0.04;
+/** Keeps the ratios finite in a picture with nothing in it. */
+const MIN_USUAL = 0.02;
+/** The first frames set what is usual, and are taken on trust. */
+export const FIRST_FRAMES = 5;
+/** Colours change slowly, and are learned on one frame in this many. */
+const LESSON_FRAMES = 3;
+
+/** A drawn box is surest in its middle: the bell's width, as a share of the box's. */
+const SEED_SPREAD = 0.25;
+const SEED_ROUNDS = 3;
+
+/** A cell with less stillness than this (of 255) has changed in the last frame or two. */
+const JUST_MOVED = 40;
+
+/** The grid moves when the dancer is this many cells off its middle, or this many times off its scale. */
 const SLACK_CELLS = 3;
 const RESCALE = 1.2;
-const MAX_WIDTH = 0.35;
 
 export class Follower {
-  readonly appearance: Appearance;
+  readonly evidence: Evidence;
   body: Body;
-  hiddenFrames = 0;
-  private usual = 1;
-  private seen = 0;
-  usualLikeness = 1;
   neighbours: Neighbour[] = [];
-  readonly mask = new Float32Array(CELLS);
+  hiddenFrames = 0;
+  usualPresence = 1;
+  usualLikeness = 1;
+  private seenFrames = 0;
+  private sizeIsGuess = false;
 
-  constructor(view: View, box: Edges) {
-    this.appearance = new Appearance(view);
+  constructor(
+    readonly tones: Tones,
+    readonly costume: Costume,
+    box: Edges,
+  ) {
+    this.evidence = new Evidence(tones, costume);
     this.body = bodyIn(box);
-    this.meet(view, box);
   }
 
-  meet(view: View, box: Edges): void {
-    this.body = bodyIn(box);
-    this.hiddenFrames = this.seen = 0;
-    this.appearance.meet(view, box);
-    const { axis, strength, likeness } = locate(
-      this.appearance.presence,
-      this.body,
-      1,
-      0.5,
-      [],
-      x => this.appearance.likeness(view, this.body, x),
-    );
-    this.usualLikeness = likeness;
-    this.neighbours = [];
-    this.body.axis = axis;
-    this.usual = Math.max(0.05, strength);
-    this.appearance.learnRoom(view, this.body, []);
-  }
-
-  /** Gives the confidence. */
-  step(view: View): number {
-    const { appearance, mask } = this;
-    const before = this.body;
-    appearance.weigh(view, before.box);
-    const { axis, strength, likeness, neighbours } = locate(
-      appearance.presence,
-      before,
-      1 + DOUBT_RATE * this.hiddenFrames,
-      this.usual,
-      this.neighbours,
-      x => appearance.likeness(view, before, x),
-    );
-    const clarity =
-      Math.min(1.3, strength / this.usual) ** STRENGTH_POW *
-      (likeness / this.usualLikeness) ** LIKE_POW;
-    const settling = this.seen < SETTLE_INT;
-    if (!settling && clarity < (this.hiddenFrames > 0 ? REGAIN : KEEP)) {
-      this.hiddenFrames++;
-      this.body = { ...before, speed: 0 };
-      return 0;
+  /** Starts from `box`, and learns the costume: the colours in it that the room does not explain. */
+  meet(view: View, exposure: Exposure, box: Edges): void {
+    const { evidence } = this;
+    this.restart(view, exposure, box);
+    const inside = cellsWithin(box, view.area);
+    const weights = new Float32Array(CELLS);
+    for (let round = 0; round < SEED_ROUNDS; round++) {
+      for (let x = inside.left; x < inside.right; x++) {
+        const off = (x + 0.5 - this.body.axis) / (SEED_SPREAD * this.body.width);
+        const central = Math.exp((-off * off) / 2);
+        for (let i = inside.top * COLUMNS + x; i < inside.bottom * COLUMNS; i += COLUMNS) {
+          weights[i] =
+            central * (round === 0 ? 1 - evidence.plate.match[i] / 255 : evidence.cells[i]);
+        }
+      }
+      this.costume.reset({ picture: view.picture, tones: this.tones, weights, area: inside, box });
+      evidence.weigh(view, this.body);
     }
-    this.neighbours = neighbours;
-    const rivals = neighbours.filter(n => !n.merged).map(n => axis + n.offset * before.size);
-    const shift = axis - before.axis;
-    const moved = mapBody({ x: shift, y: 0, scale: 1 }, before);
-    cutOut(appearance.evidence, moved, view.area, mask, rivals);
-    const rigid = appearance.rehearsing && RIGID_INT;
-    const box =
-      rigid && RIGID_INT == 1
-        ? moved.box
-        : fitBox(mask, moved, view.area, appearance.layout(view, moved), appearance.plate.match);
-    const old = before.box;
-    const ease = (strip: Partial<Edges>) =>
-      Math.min(
-        1,
-        SHRINK_FLOOR +
-          appearance.plate.activity(cellsWithin({ ...old, ...strip }, view.area)) / SHRINK_ACTIVE,
-      );
-    if (box.top > old.top)
-      box.top = old.top + (box.top - old.top) * ease({ bottom: Math.max(box.top, old.top + 2) });
-    if (box.bottom < old.bottom)
-      box.bottom =
-        old.bottom +
-        (box.bottom - old.bottom) * ease({ top: Math.min(box.bottom, old.bottom - 2) });
-    if (box.left > old.left)
-      box.left =
-        old.left + (box.left - old.left) * ease({ right: Math.max(box.left, old.left + 2) });
-    if (box.right < old.right)
-      box.right =
-        old.right + (box.right - old.right) * ease({ left: Math.min(box.right, old.right - 2) });
-    const size =
-      before.size +
-      SIZE_RATE * (longerSide(box) - before.size) +
-      SIZE_ANCHOR * (before.stature - before.size);
-    this.body = {
-      box,
-      axis,
-      speed: this.hiddenFrames > 0 ? 0 : before.speed + SPEED_RATE * (shift - before.speed),
-      width:
-        before.width +
-        WIDTH_RATE * (Math.min(MAX_WIDTH * size, box.right - box.left) - before.width),
-      size,
-      stature: before.stature + STATURE_RATE * (size - before.stature),
-    };
-    this.hiddenFrames = 0;
-    this.usualLikeness += Math.max(LIKE_RATE, 1 / ++this.seen) * (likeness - this.usualLikeness);
-    this.usual += Math.max(USUAL_RATE, 1 / this.seen) * (strength - this.usual);
-    if (settling || clarity > LEARN) appearance.learnDancer(view, this.body, mask);
-    appearance.learnRoom(view, this.body, rivals);
-    return settling ? 1 : Math.min(1, clarity);
+    this.settle(view);
   }
 
-  /** Moves the grid when the dancer is off its middle or its scale. Gives new cells → old cells. */
-  recentre(): Transform | null {
+  /** Starts from a rough `box` round someone who may wear the known costume. */
+  join(view: View, exposure: Exposure, box: Edges): void {
+    this.restart(view, exposure, box);
+    this.sizeIsGuess = true;
+    this.evidence.weigh(view, this.body);
+    const { axis } = this.sight(view);
+    this.body = slideTo(this.body, axis);
+    const silhouette = cutOut(this.evidence.cells, this.body, [], view.area);
+    this.body = {
+      ...bodyIn(fitBox(silhouette, this.evidence.layout(view, this.body), this.body)),
+      axis,
+    };
+    this.evidence.weigh(view, this.body);
+    this.settle(view);
+  }
+
+  /** Moves on a frame. Gives the clarity, or null while the dancer is hidden, when nothing is learned. */
+  step(view: View, exposure: Exposure): number | null {
+    const { evidence, body } = this;
+    this.tones.expose(exposure);
+    evidence.look(view, exposure.noise);
+    evidence.weigh(view, body);
+    const sighting = this.sight(view);
+    const clarity = this.clarityOf(sighting);
+    if (clarity < (this.hiddenFrames > 0 ? REGAIN : KEEP)) {
+      this.hiddenFrames++;
+      this.body = { ...body, speed: 0 };
+      return null;
+    }
+
+    const { axis } = sighting;
+    this.neighbours = sighting.neighbours;
+    const beside = this.neighbours
+      .filter(({ inLine }) => inLine === 0)
+      .map(({ offset }) => axis + offset * body.size);
+    const moved = slideTo(body, axis);
+    const silhouette = cutOut(evidence.cells, moved, beside, view.area);
+    const fitted = fitBox(silhouette, evidence.layout(view, moved), moved);
+    const box = holdStillEdges(fitted, body.box, evidence.stillness, view.area);
+    this.seenFrames++;
+    const haste = this.sizeIsGuess ? 1 / (1 + this.seenFrames / 2) ** 1.5 : 0;
+    this.body = advanceBody(this.hiddenFrames > 0 ? moved : body, axis, box, haste);
+    this.hiddenFrames = 0;
+
+    this.expect(sighting, 1 / this.seenFrames);
+    evidence.learnPlate(view, this.body, beside);
+    const turn = this.seenFrames % LESSON_FRAMES;
+    if (turn === 0) evidence.learnRoom(view, box);
+    if (turn === 1 && this.seenFrames > FIRST_FRAMES && clarity > TEACH)
+      this.costume.learn({
+        picture: view.picture,
+        tones: this.tones,
+        weights: silhouette.mask,
+        area: cellsWithin(box, view.area),
+        box,
+      });
+    return clarity;
+  }
+
+  /**
+   * The grid that would centre the dancer again, as its cells in the present one's, or null if the
+   * present one will do. Its cells may be `minScale` to `maxScale` times as large.
+   */
+  betterGrid(minScale: number, maxScale: number): Transform | null {
     const { axis, box, size } = this.body;
-    const ratio = size / BODY_CELLS;
-    const scale =
-      !this.appearance.rehearsing && (ratio > RESCALE || ratio < 1 / RESCALE) ? ratio : 1;
+    const ratio = clamp(size / BODY_CELLS, minScale, maxScale);
+    const scale = ratio > RESCALE || ratio < 1 / RESCALE ? ratio : 1;
     const x = Math.round(axis - (scale * COLUMNS) / 2);
-    const y = Math.round((box.top + box.bottom - scale * ROWS) / 2);
-    if (scale === 1 && Math.max(Math.abs(x), Math.abs(y)) < SLACK_CELLS) return null;
-    const toOld = { x, y, scale };
-    this.regrid(toOld);
-    return toOld;
+    const y = Math.round((box.top + box.bottom) / 2 - scale * MIDDLE_ROW);
+    return scale === 1 && Math.max(Math.abs(x), Math.abs(y)) < SLACK_CELLS ? null : { x, y, scale };
+  }
+
+  /** How much the dancer's cells have moved of late (0–1), leaving out what moves round them. */
+  get liveliness(): number {
+    const { cells, stillness } = this.evidence;
+    const { left, top, right, bottom } = cellsWithin(this.body.box, WHOLE_GRID);
+    let [moving, total] = [0, 1];
+    for (let row = top; row < bottom; row++) {
+      for (let i = row * COLUMNS + left; i < row * COLUMNS + right; i++) {
+        total += cells[i];
+        if (stillness.cells[i] < JUST_MOVED) moving += cells[i];
+      }
+    }
+    return moving / total;
   }
 
   regrid(toOld: Transform): void {
-    this.appearance.plate.regrid(toOld);
+    this.evidence.regrid(toOld);
     this.body = mapBody(invert(toOld), this.body);
+  }
+
+  private restart(view: View, exposure: Exposure, box: Edges) {
+    this.body = bodyIn(box);
+    this.neighbours = [];
+    this.hiddenFrames = this.seenFrames = 0;
+    this.usualPresence = 0.5;
+    this.tones.expose(exposure);
+    this.evidence.stillness.cells.fill(0);
+    this.evidence.look(view, exposure.noise);
+    this.evidence.meetRoom(view, box);
+  }
+
+  private settle(view: View) {
+    const sighting = this.sight(view);
+    this.body = { ...this.body, axis: sighting.axis };
+    this.expect(sighting, 1);
+    this.evidence.learnPlate(view, this.body, []);
+  }
+
+  private sight(view: View): Sighting {
+    return locate(this.evidence.presence, this, axis =>
+      this.evidence.likeness(view, this.body, axis),
+    );
+  }
+
+  private clarityOf({ presence, likeness }: Sighting): number {
+    if (this.seenFrames < FIRST_FRAMES) return 1;
+    return (
+      Math.min(MAX_PRESENCE, presence / this.usualPresence) ** PRESENCE_POWER *
+      (likeness / this.usualLikeness)
+    );
+  }
+
+  /** Moves what is usual towards a sighting, by at least `share`. */
+  private expect({ presence, likeness }: Sighting, share: number) {
+    this.usualPresence = Math.max(
+      MIN_USUAL,
+      lerp(this.usualPresence, presence, Math.max(share, PRESENCE_RATE)),
+    );
+    this.usualLikeness = Math.max(
+      MIN_USUAL,
+      lerp(this.usualLikeness, likeness, Math.max(share, LIKENESS_RATE)),
+    );
   }
 }

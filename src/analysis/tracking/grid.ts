@@ -2,14 +2,17 @@
 // to the frame, so a cell keeps showing the same spot of the room while the camera moves.
 
 import type { Rect } from '../../types/geometry';
+import type { Picture, VideoShape } from '../../types/media';
 import { clamp } from '../geometry';
 
 /** Cells along the dancer's longer side. An arm is then about two cells thick. */
 export const BODY_CELLS = 40;
 /** Room for outstretched arms, a step to either side, and a jump. */
 export const COLUMNS = 72;
-export const ROWS = 64;
+export const ROWS = 60;
 export const CELLS = COLUMNS * ROWS;
+/** The row for the dancer's middle. Arms go up further than feet go down. */
+export const MIDDLE_ROW = 32;
 
 /** Maps a point `p` to `p × scale + (x, y)`. */
 export interface Transform {
@@ -29,6 +32,12 @@ export interface Edges {
 }
 
 export const WHOLE_GRID: Edges = { left: 0, top: 0, right: COLUMNS, bottom: ROWS };
+
+/** A picture of the grid, and the cells of it that lie inside the video's own picture. */
+export interface View {
+  picture: Picture;
+  area: Edges;
+}
 
 /** Applies `inner`, then `outer`. */
 export function compose(outer: Transform, inner: Transform): Transform {
@@ -61,6 +70,11 @@ export function grow(edges: Edges, across: number, down: number): Edges {
   };
 }
 
+/** The upright strip of `edges` that reaches `halfWidth` to either side of `x`. */
+export function strip(edges: Edges, x: number, halfWidth: number): Edges {
+  return { ...edges, left: x - halfWidth, right: x + halfWidth };
+}
+
 /** The whole cells of `edges` that lie in `limits`. */
 export function cellsWithin(edges: Edges, limits: Edges): Edges {
   // `| 0` keeps the loop counters that start from these as small integers, which interpreters need.
@@ -80,8 +94,8 @@ export function longerSide(edges: Edges): number {
   return Math.max(edges.right - edges.left, edges.bottom - edges.top);
 }
 
-/** From frame fractions to the pixels of a frame of the given size. */
-export function toPixels(rect: Rect, width: number, height: number): Edges {
+/** From frame fractions to the video's pixels, which are square. */
+export function toPixels(rect: Rect, { width, height }: VideoShape): Edges {
   return {
     left: rect.x * width,
     top: rect.y * height,
@@ -90,7 +104,7 @@ export function toPixels(rect: Rect, width: number, height: number): Edges {
   };
 }
 
-export function toFractions(edges: Edges, width: number, height: number): Rect {
+export function toFractions(edges: Edges, { width, height }: VideoShape): Rect {
   return {
     x: edges.left / width,
     y: edges.top / height,
@@ -104,7 +118,7 @@ export function gridAround(box: Edges): Transform {
   const scale = longerSide(box) / BODY_CELLS;
   return {
     x: (box.left + box.right - COLUMNS * scale) / 2,
-    y: (box.top + box.bottom - ROWS * scale) / 2,
+    y: (box.top + box.bottom) / 2 - MIDDLE_ROW * scale,
     scale,
   };
 }

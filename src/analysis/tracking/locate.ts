@@ -1,122 +1,101 @@
+// Finds the dancer's axis. Dancers travel along the floor, so one dimension is enough.
+
 import type { Body } from './body';
-import { cellsWithin, COLUMNS, WHOLE_GRID } from './grid';
+import { COLUMNS } from './grid';
+import { account, advanceNeighbours, type Neighbour } from './neighbours';
 
-const TRUNK = 0.36;
-const FLANK = 0.15;
-const STEP = 0.2;
-const PULL = 0.13;
-const MOMENTUM = 0.59;
-const LIKENESS = 3;
-const RIVAL = 0.55;
-const RIVAL_GAP = 0.41;
-const RIVAL_STEP = 0.12;
-const RIVAL_PULL = 0.14;
-const SHARE_COST = 0.51;
-const RIVAL_SPEED_RATE = 0.21;
-const MERGED_SPREAD = 0.071;
-const RIVAL_LOSS = 0.58;
+// Scores are in units of the dancer's usual presence.
 
-/** Somebody else whose colours pass for the dancer's. */
-export interface Neighbour {
-  /** From the dancer's axis, as a share of the dancer's size, and its change per frame. */
-  offset: number;
-  drift: number;
-  /** Frames for which the two have stood one behind the other. */
-  merged: number;
+/** The blur that finds the trunk, as a share of the body's width. */
+const TRUNK_BLUR = 0.36;
+/** Presence two blurs to either side counts against a place: a dancer is narrow. */
+const FLANK_COST = 0.15;
+/** What it costs to be off the expected place, per squared share of the size. */
+const STRAY_COST = 3.3;
+/** The share of their speed that a dancer is expected to keep. */
+const MOMENTUM = 0.6;
+/** How much further the dancer may be for each frame that they have been hidden. */
+const DOUBT_PER_FRAME = 0.3;
+const LIKENESS_WORTH = 3;
+/** Only places that score within this of the best are worth checking for likeness. */
+const CONTENDING = 0.8;
+/** The blur that tells people apart, as a share of the size, and the presence that makes one. */
+const PEAK_BLUR = 0.096;
+const PEAK_PRESENCE = 0.55;
+
+export interface Expectation {
+  body: Body;
+  neighbours: Neighbour[];
+  hiddenFrames: number;
+  usualPresence: number;
 }
 
 export interface Sighting {
   axis: number;
-  /** The mean evidence on the trunk. */
-  strength: number;
+  presence: number;
   likeness: number;
   neighbours: Neighbour[];
 }
 
-export function locate(
-  columns: Float32Array,
-  body: Body,
-  doubt: number,
-  usual: number,
-  known: Neighbour[],
-  likenessAt: (x: number) => number,
-): Sighting {
-  const blur = (sigma: number, centre: number) => {
-    const reach = Math.ceil((centre + 2.5) * sigma);
-    const kernel = Array.from({ length: reach + 1 }, (_, d) =>
-      Math.exp(-0.5 * ((d + 0.5) / sigma - centre) ** 2),
-    );
-    const total = 2 * kernel.reduce((a, b) => a + b);
-    return Float32Array.from({ length: COLUMNS + 1 }, (_, x) => {
-      let sum = 0;
-      for (let d = 0; d <= reach; d++)
-        sum +=
-          kernel[d] *
-          ((x + d < COLUMNS ? columns[x + d] : 0) + (x - d > 0 ? columns[x - d - 1] : 0));
-      return sum / total;
-    });
-  };
-  const core = blur(TRUNK * body.width, 0);
-  const flank = blur(TRUNK * body.width, 2);
-  const sharp = blur(PEAK_WIDTH * body.size, 0);
-  const gap = RIVAL_GAP * body.size;
-  const peaks: number[] = [];
-  for (let x = 1; x < COLUMNS; x++)
-    if (sharp[x] > RIVAL * usual && sharp[x] > sharp[x - 1] && sharp[x] >= sharp[x + 1])
-      peaks.push(x);
-  const expected = body.axis + MOMENTUM * body.speed;
-  const placed = (n: Neighbour, x: number) => {
-    const want = (n.merged ? x : expected) + (n.offset + n.drift) * body.size;
-    const cost = (at: number) => RIVAL_PULL * ((at - want) / (RIVAL_STEP * body.size)) ** 2;
-    let best = { at: NaN, cost: RIVAL_LOSS };
-    if (cost(x) + SHARE_COST < best.cost) best = { at: x, cost: cost(x) + SHARE_COST };
-    for (const at of peaks)
-      if (Math.abs(at - x) >= gap && cost(at) < best.cost) best = { at, cost: cost(at) };
-    return best;
-  };
-  let best = { axis: expected, strength: 0, likeness: 0 };
-  let bestScore = -Infinity;
-  const scores = new Float32Array(COLUMNS + 1).fill(-99);
+/** The profile's bell-weighted mean round each border between columns. */
+function blur(profile: Float32Array, sigma: number): Float32Array {
+  const reach = Math.min(COLUMNS, Math.ceil(2.5 * sigma)) | 0;
+  const kernel = Float32Array.from({ length: reach }, (_, d) =>
+    Math.exp(-0.5 * ((d + 0.5) / sigma) ** 2),
+  );
+  const total = 2 * kernel.reduce((a, b) => a + b);
+  const padded = new Float32Array(COLUMNS + 2 * reach);
+  padded.set(profile, reach);
+  const blurred = new Float32Array(COLUMNS + 1);
   for (let x = 0; x <= COLUMNS; x++) {
-    const off = (x - expected) / (STEP * body.size * doubt);
-    if (Math.abs(off) > 3) continue;
-    let score = (core[x] - FLANK * flank[x]) / usual - PULL * off * off;
-    for (const n of known) score -= placed(n, x).cost;
-    scores[x] = score;
+    let sum = 0;
+    for (let d = 0; d < reach; d++)
+      sum += kernel[d] * (padded[x + reach + d] + padded[x + reach - d - 1]);
+    blurred[x] = sum / total;
   }
-  const top = Math.max(...scores);
-  for (let x = 0; x <= COLUMNS; x++) {
-    if (scores[x] < top - 1 || scores[x] < scores[x - 1] || scores[x] <= scores[x + 1]) continue;
-    const likeness = likenessAt(x);
-    const score = scores[x] + LIKENESS * likeness;
-    if (score > bestScore) [bestScore, best] = [score, { axis: x, strength: core[x], likeness }];
-  }
-  const { axis } = best;
-  const neighbours: Neighbour[] = [];
-  const free = (at: number) =>
-    neighbours.every(n => n.merged || Math.abs(axis + n.offset * body.size - at) >= gap);
-  for (const n of known) {
-    const { at } = placed(n, axis);
-    if (at === axis) {
-      if (n.merged < 24 && !neighbours.some(o => o.merged))
-        neighbours.push({
-          ...n,
-          merged: n.merged + 1,
-          offset: Math.max(-MERGED_SPREAD, Math.min(MERGED_SPREAD, n.offset + n.drift)),
-        });
-    } else if (at >= 0 && free(at)) {
-      const offset = (at - axis) / body.size;
-      neighbours.push({
-        offset,
-        drift: n.merged ? n.drift : n.drift + RIVAL_SPEED_RATE * (offset - n.offset - n.drift),
-        merged: 0,
-      });
-    }
-  }
-  for (const at of peaks)
-    if (Math.abs(at - axis) >= BIRTH_GAP * body.size && free(at))
-      neighbours.push({ offset: (at - axis) / body.size, drift: 0, merged: 0 });
-  return { ...best, neighbours };
+  return blurred;
 }
-const PEAK_WIDTH = 0.096;
-const BIRTH_GAP = 0.4;
+
+function peaksOf(values: Float32Array, least: number): number[] {
+  const peaks: number[] = [];
+  for (let x = 0; x < values.length; x++) {
+    if (values[x] >= least && !(values[x] <= values[x - 1]) && !(values[x] < values[x + 1]))
+      peaks.push(x);
+  }
+  return peaks;
+}
+
+export function locate(
+  presence: Float32Array,
+  { body, neighbours, hiddenFrames, usualPresence }: Expectation,
+  likenessAt: (axis: number) => number,
+): Sighting {
+  const { size } = body;
+  const sigma = Math.max(1, TRUNK_BLUR * body.width);
+  const trunk = blur(presence, sigma);
+  const flank = Math.round(2 * sigma);
+  const expected = body.axis + MOMENTUM * body.speed;
+  const crowd = {
+    peaks: peaksOf(blur(presence, PEAK_BLUR * size), PEAK_PRESENCE * usualPresence),
+    size,
+    expected,
+  };
+  const reach = size * (1 + DOUBT_PER_FRAME * hiddenFrames);
+  const scores = trunk.map((here, x) => {
+    const beside = ((trunk[x - flank] ?? 0) + (trunk[x + flank] ?? 0)) / 2;
+    const score =
+      (here - FLANK_COST * beside) / usualPresence - STRAY_COST * ((x - expected) / reach) ** 2;
+    return neighbours.reduce((left, neighbour) => left - account(neighbour, x, crowd).cost, score);
+  });
+  const { axis, likeness } = peaksOf(scores, Math.max(...scores) - CONTENDING)
+    .map(x => ({ axis: x, likeness: likenessAt(x) }))
+    .reduce((a, b) =>
+      scores[b.axis] - scores[a.axis] > LIKENESS_WORTH * (a.likeness - b.likeness) ? b : a,
+    );
+  return {
+    axis,
+    presence: trunk[axis],
+    likeness,
+    neighbours: advanceNeighbours(neighbours, axis, crowd),
+  };
+}

@@ -1,181 +1,124 @@
-// Cuts the dancer's silhouette out of the evidence, and fits a box to it.
+// Fits a box to the silhouette. Each edge weighs every place where it could lie: filled lines on the
+// way there speak for a place, while empty lines and the distance from last time speak against it.
 
-import { clamp } from '../geometry';
+import { clamp, lerp } from '../geometry';
 import type { Body } from './body';
-import { CELLS, cellsWithin, COLUMNS, grow, ROWS, type Edges } from './grid';
+import { cellsWithin, ROWS, type Edges } from './grid';
+import type { Silhouette } from './silhouette';
+import type { Stillness } from './stillness';
 
-const SOLID = 0.34;
-const ROOT_WIDTH = 0.38;
-const BORDER = 0.59;
+/** A column, or a row, with this many cells of the silhouette is filled. */
+const FILLED_COLUMN = 2.1;
+const FILLED_ROW = 0.87;
+/** The log odds that a filled line adds, and that any line takes away. */
+const COLUMN_GAIN = 4.6;
+const COLUMN_COST = 1.6;
+const ROW_GAIN = 3.1;
+const ROW_COST = 1.1;
+/** How far an edge usually moves in a frame, as a share of the size. */
+const SIDE_SLACK = 0.096;
+const TOP_SLACK = 0.057;
+const FEET_SLACK = 0.055;
+/** How far the sides are expected to return to the usual width, and the top to the usual height. */
+const WIDTH_RETURN = 0.34;
+const HEIGHT_RETURN = 0.17;
+/** The log odds of finding each band's colours where a box would put them. It keeps the height from drifting. */
 const LAYOUT_GAIN = 10;
-const UNSURE = 1;
-const SURE_GAIN = 3;
-const REACH = 0.66;
-const LIMB_ACROSS = 2.1;
-const LIMB_DOWN = 0.87;
-const EMPTY_ACROSS = 0.35;
-const EMPTY_DOWN = 0.36;
-const GAIN_ACROSS = 4.6;
-const GAIN_DOWN = 3.1;
-const SLACK_SIDE = 0.096;
-const SLACK_TOP = 0.057;
-const SLACK_BOTTOM = 0.055;
-const TAILS = 3.3;
-const WIDTH_MEMORY = 0.34;
-const HEIGHT_MEMORY = 0.17;
+/** An edge moves inwards freely over cells this active; over still ones, by this share of the way. */
+const VACATED = 0.15;
+const STILL_SHRINK = 0.05;
+/** The box reaches at least this many cells from the body's middle. */
+const MIN_REACH = 2;
 
-const queue = new Uint16Array(CELLS);
-
-/** Fills `mask` with the evidence of the solid cells that are joined to the trunk. */
-export function cutOut(
-  evidence: Float32Array,
-  body: Body,
-  area: Edges,
-  mask: Float32Array,
-  rivals: number[],
-): void {
-  const spine = { ...body.box, left: body.axis, right: body.axis };
-  const roots = cellsWithin(grow(spine, ROOT_WIDTH * body.width, 0), area);
-  const reach = grow(spine, REACH * body.size, 0);
-  for (const rival of rivals) {
-    const border = body.axis + BORDER * (rival - body.axis);
-    if (rival < body.axis) reach.left = Math.max(reach.left, border);
-    else reach.right = Math.min(reach.right, border);
-  }
-  const { left, right } = cellsWithin(reach, area);
-  mask.fill(0);
-  let count = 0;
-  for (let y = roots.top; y < roots.bottom; y++) {
-    for (let i = y * COLUMNS + roots.left, end = y * COLUMNS + roots.right; i < end; i++) {
-      if (evidence[i] > SOLID) mask[(queue[count++] = i)] = evidence[i];
-    }
-  }
-  for (let next = 0; next < count; next++) {
-    const cell = queue[next];
-    const x = cell % COLUMNS;
-    const from = x > left ? -1 : 0;
-    const to = x < right - 1 ? 1 : 0;
-    const last = cell + COLUMNS < CELLS ? cell + COLUMNS : cell;
-    for (let middle = cell >= COLUMNS ? cell - COLUMNS : cell; middle <= last; middle += COLUMNS) {
-      for (let i = middle + from; i <= middle + to; i++) {
-        if (mask[i] === 0 && evidence[i] > SOLID) mask[(queue[count++] = i)] = evidence[i];
-      }
-    }
-  }
+interface EdgeSearch {
+  /** The log odds that each line adds when it is taken into the box. */
+  lines: Float32Array;
+  middle: number;
+  direction: 1 | -1;
+  expected: number;
+  slack: number;
+  bonus?: (edge: number) => number;
 }
 
-interface EdgeModel {
-  limb: number;
-  empty: number;
-  gain: number;
-  sure?: Float32Array;
-}
-
-/** The mean place of the edge, walking from `start` in `direction`, given the profile and where it is expected. */
-function findEdge(
-  profile: Float32Array,
-  start: number,
-  direction: 1 | -1,
-  expected: number,
-  slack: number,
-  model: EdgeModel,
-  bonus = (_: number) => 0,
-): number {
+/** The mean of the places where the edge could lie. */
+function findEdge({ lines, middle, direction, expected, slack, bonus }: EdgeSearch): number {
   let [support, total, sum] = [0, 0, 0];
-  for (
-    let edge = clamp(Math.round(start), 0, profile.length);
-    edge >= 0 && edge <= profile.length;
-    edge += direction
-  ) {
-    const off = (edge - expected) / slack;
-    const chance =
-      Math.exp(model.gain * support + bonus(edge)) /
-      (1 + (off * off) / TAILS) ** TAILS /
-      Math.exp(off * off * GAUSS);
+  const first = clamp(Math.round(middle + direction * MIN_REACH), 0, lines.length);
+  for (let edge = first; edge >= 0 && edge <= lines.length; edge += direction) {
+    // Limbs mostly stay and sometimes fly out, so the penalty has a sharp peak and wide shoulders.
+    const off = ((edge - expected) / slack) ** 2;
+    const chance = Math.exp(support + (bonus?.(edge) ?? 0) - off / 9) / (1 + off / 3) ** 3;
     total += chance;
     sum += chance * edge;
-    support +=
-      Math.min(1, (profile[direction > 0 ? edge : edge - 1] ?? 0) / model.limb) -
-      model.empty * (model.sure?.[direction > 0 ? edge : edge - 1] ?? 1);
+    support += lines[direction > 0 ? edge : edge - 1];
   }
-  return total > 0 ? sum / total : expected;
+  return total > 0 ? sum / total : first;
 }
-const GAUSS = 0.11;
 
-export function fitBox(
-  mask: Float32Array,
-  body: Body,
-  area: Edges,
-  layout: Float32Array[],
-  match: Float32Array,
-): Edges {
-  const columns = new Float32Array(COLUMNS);
-  const rows = new Float32Array(ROWS);
-  for (let y = area.top; y < area.bottom; y++) {
-    for (let x = area.left, i = y * COLUMNS + x; x < area.right; x++, i++) {
-      const value = mask[i];
-      if (value === 0) continue;
-      columns[x] += value;
-      rows[y] += value;
-    }
+function runningSumAt(sums: Float32Array, row: number): number {
+  const at = row < 0 ? 0 : row < ROWS ? row : ROWS - 0.001;
+  const whole = at | 0;
+  return sums[whole] + (at - whole) * (sums[whole + 1] - sums[whole]);
+}
+
+/** The root rewards a box that finds some of every band over one that finds much of a few. */
+function layoutOdds(layout: Float32Array[], top: number, bottom: number): number {
+  const height = Math.max(1, bottom - top) / layout.length;
+  let odds = 0;
+  for (let band = 0; band < layout.length; band++) {
+    const from = top + band * height;
+    const found = runningSumAt(layout[band], from + height) - runningSumAt(layout[band], from);
+    odds += LAYOUT_GAIN * Math.sqrt(0.02 + found / height);
   }
+  return odds;
+}
+
+/** `body` is on its new axis, with its old box. `layout` is from `Evidence.layout`. */
+export function fitBox({ inColumn, inRow }: Silhouette, layout: Float32Array[], body: Body): Edges {
+  const columns = inColumn.map(n => COLUMN_GAIN * Math.min(1, n / FILLED_COLUMN) - COLUMN_COST);
+  const rows = inRow.map(n => ROW_GAIN * Math.min(1, n / FILLED_ROW) - ROW_COST);
   const { box, axis, width, size } = body;
-  const on = cellsWithin(grow({ ...area, left: axis, right: axis }, 0.12 * size, 0), area);
-  const sure = new Float32Array(ROWS).fill(1);
-  for (let y = on.top; y < on.bottom; y++) {
-    let sum = 0;
-    for (let x = on.left; x < on.right; x++) sum += match[y * COLUMNS + x];
-    sure[y] =
-      UNSURE + (1 - UNSURE) * Math.min(1, (SURE_GAIN * sum) / Math.max(1, on.right - on.left));
-  }
-  const across = { limb: LIMB_ACROSS, empty: EMPTY_ACROSS, gain: GAIN_ACROSS };
-  const down = { limb: LIMB_DOWN, empty: EMPTY_DOWN, gain: GAIN_DOWN, sure };
+  const side = (direction: 1 | -1, last: number) =>
+    findEdge({
+      lines: columns,
+      middle: axis,
+      direction,
+      expected: lerp(last, axis + (direction * width) / 2, WIDTH_RETURN),
+      slack: SIDE_SLACK * size,
+    });
   const middle = (box.top + box.bottom) / 2;
-  const mix = (a: number, b: number, k: number) => a + k * (b - a);
-  const fit = (top: number, bottom: number) => {
-    let sum = 0;
-    const at = (sums: Float32Array, y: number) => {
-      const c = clamp(y, 0, ROWS - 0.001);
-      return sums[c | 0] + (c - (c | 0)) * (sums[(c | 0) + 1] - sums[c | 0]);
-    };
-    const band = (bottom - top) / layout.length;
-    layout.forEach(
-      (sums, n) =>
-        (sum += Math.sqrt(
-          0.02 + Math.max(0, (at(sums, top + (n + 1) * band) - at(sums, top + n * band)) / band),
-        )),
-    );
-    return band > 0 ? LAYOUT_GAIN * sum : 0;
+  const bottom = findEdge({
+    lines: rows,
+    middle,
+    direction: 1,
+    expected: box.bottom,
+    slack: FEET_SLACK * size,
+    bonus: edge => layoutOdds(layout, box.top, edge),
+  });
+  const top = findEdge({
+    lines: rows,
+    middle,
+    direction: -1,
+    expected: lerp(box.top, bottom - size, HEIGHT_RETURN),
+    slack: TOP_SLACK * size,
+    bonus: edge => layoutOdds(layout, edge, bottom),
+  });
+  return { left: side(-1, box.left), top, right: side(1, box.right), bottom };
+}
+
+/** Lets the box give up only cells where something has moved: a dancer cannot leave unseen. */
+export function holdStillEdges(box: Edges, old: Edges, stillness: Stillness, area: Edges): Edges {
+  const retreat = (edge: keyof Edges, opposite: keyof Edges, inwards: 1 | -1) => {
+    const lost = inwards * (box[edge] - old[edge]);
+    if (lost <= 0) return box[edge];
+    const givenUp = { ...old, [opposite]: old[edge] + inwards * Math.max(MIN_REACH, lost) };
+    const activity = stillness.activity(cellsWithin(givenUp, area));
+    return lerp(old[edge], box[edge], Math.min(1, STILL_SHRINK + activity / VACATED));
   };
-  const bottom = findEdge(rows, middle + 2, 1, box.bottom, SLACK_BOTTOM * size, down, y =>
-    fit(box.top, y),
-  );
   return {
-    left: findEdge(
-      columns,
-      axis - 2,
-      -1,
-      mix(box.left, axis - width / 2, WIDTH_MEMORY),
-      SLACK_SIDE * size,
-      across,
-    ),
-    right: findEdge(
-      columns,
-      axis + 2,
-      1,
-      mix(box.right, axis + width / 2, WIDTH_MEMORY),
-      SLACK_SIDE * size,
-      across,
-    ),
-    top: findEdge(
-      rows,
-      middle - 2,
-      -1,
-      mix(box.top, bottom - size, HEIGHT_MEMORY),
-      SLACK_TOP * size,
-      down,
-      y => fit(y, bottom),
-    ),
-    bottom,
+    left: retreat('left', 'right', 1),
+    top: retreat('top', 'bottom', 1),
+    right: retreat('right', 'left', -1),
+    bottom: retreat('bottom', 'top', -1),
   };
 }

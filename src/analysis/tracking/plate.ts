@@ -1,123 +1,145 @@
 // The room without the dancer. Each cell holds the colour that has won most votes of late.
 
-import type { Picture } from '../../types/media';
-import { clamp } from '../geometry';
 import { align, pickLandmarks, type Levels } from './alignment';
-import { CELLS, COLUMNS, holds, IDENTITY, ROWS, type Edges, type Transform } from './grid';
-import type { Tones } from './tones';
+import { fitExposure, type Exposure } from './exposure';
+import {
+  CELLS,
+  COLUMNS,
+  holds,
+  IDENTITY,
+  ROWS,
+  type Edges,
+  type Transform,
+  type View,
+} from './grid';
+import { regridLayers } from './regrid';
+import { LEVEL, type Tones } from './tones';
+
+// A colour's distance from the plate is squared, and counted in spreads: what noise alone would do.
 
 /** Shadows change brightness more than colour, so it counts less. */
 const LUMA_WEIGHT = 0.33;
-/** The least squared distance that counts as one unit: what compression alone does. */
-const MIN_SPREAD = 7.5;
-const FIRST_SPREAD = 18;
-/** An edge shimmers by about this share of its squared step, as alignment is never exact. */
-const EDGE_SPREAD = 0.0088;
+/** A spread is this many squared levels, plus shares of the picture's squared noise and of the cell's squared edge. */
+const BASE_SPREAD = 12;
+const NOISE_SPREAD = 1.5;
+const EDGE_SPREAD = 0.009;
 /** Within this many spreads, a colour votes for the cell's colour; beyond, against. */
 const SAME_COLOUR = 2.1;
 /** Votes that a cell can hold, and so the frames that it takes to replace its colour. */
 const MAX_VOTES = 12;
 /** A cell with this many votes is trusted by half. */
 const HALF_TRUST = 0.68;
-const MIN_RATE = 0.09;
-const SPREAD_RATE = 0.065;
+/** How fast a settled cell follows slow changes, per frame. */
+const DRIFT_RATE = 0.09;
+/**
+ * Trust never exceeds the cell's best vote to this power. A dancer who stands still then cannot be
+ * voted into the room, however long they stand.
+ */
+const OPENNESS_POWER = 2.4;
+/** A shadow or a reflection darkens or lightens the floor by about these shares, and tints it by these levels. */
 const SHADE_DARKER = 0.32;
-const SHADE_LIGHTER = 0.088;
-const SHADE_CHROMA = 150;
-const STILL_RATE = 0.19;
-const STILL_LIM = 62;
-const CLEAN_RATE = 0.47;
-const CLEAN_POW = 2.4;
+const SHADE_LIGHTER = 0.09;
+const SHADE_TINT = 12;
+
+/** Distances are kept in whole eighths of a spread. */
+const EIGHTHS = 8;
+/** How well a distance matches, out of 256: close to a bell curve, with a longer tail. */
+const MATCH = Uint16Array.from({ length: 256 }, (_, eighths) => {
+  const apart = eighths / EIGHTHS;
+  return 256 / (1 + 0.5 * apart + 0.06 * apart ** 3) ** 2;
+});
+/**
+ * A cell with this much match (of 255) is plainly the room. While its brightness stays within a few
+ * levels it is looked at only every few frames, which saves most of the work.
+ */
+export const PLAIN_MATCH = 128;
+const UNCHANGED_LEVELS = 4;
+const REFRESH_FRAMES = 4;
 const LANDMARK_TILE = 4;
-const EXPOSURE_STEP = 5;
-/** A cell this far off the exposure fit shows something new. In steady levels. */
-const EXPOSURE_OUTLIER = 8;
-const MIN_EXPOSURE_CELLS = 12;
+const EXPOSURE_TILE = 5;
 
 export class Plate {
-  private y = new Float32Array(CELLS);
-  private u = new Float32Array(CELLS);
-  private v = new Float32Array(CELLS);
-  private spread = new Float32Array(CELLS);
-  private votes = new Float32Array(CELLS);
-  /** From `compare`: each cell's squared distance from the plate, in spreads. */
-  private readonly distance = new Float32Array(CELLS);
-  /** From `compare`: how far each cell is known (0–1), and that times how well it matches. */
-  still = new Float32Array(CELLS);
-  private clean = new Float32Array(CELLS);
-  private last = new Float32Array(CELLS);
-  readonly trust = new Float32Array(CELLS);
-  readonly match = new Float32Array(CELLS);
+  /** How far each cell is known, 0–255. */
+  readonly trust = new Uint8Array(CELLS);
+  /** From `compare`: the trust, times how well the picture matches. */
+  readonly match = new Uint8Array(CELLS);
+  private readonly y = new Int16Array(CELLS);
+  private readonly u = new Int16Array(CELLS);
+  private readonly v = new Int16Array(CELLS);
+  /** What the cell's edge adds to its spread, since alignment is never exact. */
+  private readonly shimmer = new Int32Array(CELLS);
+  private readonly votes = new Float32Array(CELLS);
+  private readonly openness = new Float32Array(CELLS);
+  private readonly distance = new Uint8Array(CELLS);
+  private frame = 0;
 
-  compare({ y, u, v }: Picture, area: Edges, { luma, chroma }: Tones): void {
-    const { y: plateY, u: plateU, v: plateV, spread, votes, distance, trust, match } = this;
+  compare({ picture: { y, u, v }, area }: View, { luma, chroma }: Tones, noise: number): void {
+    const { y: plateY, u: plateU, v: plateV, shimmer, distance, trust, match } = this;
+    const spread = (((BASE_SPREAD + NOISE_SPREAD * noise * noise) * LEVEL * LEVEL) / EIGHTHS) | 0;
+    const lumaWeight = (256 * LUMA_WEIGHT) | 0;
+    const matches = MATCH;
+    this.frame++;
     for (let row = area.top; row < area.bottom; row++) {
+      const near = this.isRefreshed(row) ? 0 : UNCHANGED_LEVELS * LEVEL;
       for (let i = row * COLUMNS + area.left, end = row * COLUMNS + area.right; i < end; i++) {
-        const now = luma[y[i]];
-        const step = now - this.last[i];
-        this.last[i] = now;
-        this.still[i] =
-          (this.still[i] + STILL_RATE * (1 - this.still[i])) *
-          (step * step < STILL_LIM ? 1 : STILL_LIM / (step * step));
-        const held = votes[i];
-        if (held === 0) {
-          trust[i] = match[i] = 0;
-          continue;
-        }
         const dy = luma[y[i]] - plateY[i];
+        if (dy < near && dy > -near && match[i] >= PLAIN_MATCH) continue;
         const du = chroma[u[i]] - plateU[i];
         const dv = chroma[v[i]] - plateV[i];
-        const apart = (LUMA_WEIGHT * dy * dy + du * du + dv * dv) / spread[i];
-        const known = (this.clean[i] * held) / (held + HALF_TRUST);
-        const falloff = 1 + apart * (0.5 + apart * apart * 0.06);
+        const eighths =
+          ((((dy * dy) >> 8) * lumaWeight + du * du + dv * dv) / (spread + shimmer[i])) | 0;
+        const apart = eighths < 255 ? eighths : 255;
         distance[i] = apart;
-        trust[i] = known;
-        match[i] = known / (falloff * falloff);
+        match[i] = (trust[i] * matches[apart]) >> 8;
       }
     }
   }
 
-  activity(area: Edges): number {
-    let [sum, n] = [0, 0];
-    for (let row = area.top; row < area.bottom; row++)
-      for (let i = row * COLUMNS + area.left, end = row * COLUMNS + area.right; i < end; i++, n++)
-        sum += (1 - this.still[i]) ** 2;
-    return n ? sum / n : 1;
-  }
-
-  shading({ y, u, v }: Picture, i: number, { luma, chroma, base }: Tones): number {
-    const lit = this.y[i] - base.bias - 16 * base.gain + 20;
+  /** How well (0–1) cell `i` passes for the plate under a shadow or a reflection. */
+  shading({ picture: { y, u, v } }: View, i: number, { luma, chroma, black }: Tones): number {
     const change = luma[y[i]] - this.y[i];
+    const lit = Math.max(0, this.y[i] - black) + SHADE_TINT * LEVEL;
     const dy = change / (lit * (change < 0 ? SHADE_DARKER : SHADE_LIGHTER));
     const du = chroma[u[i]] - this.u[i];
     const dv = chroma[v[i]] - this.v[i];
-    const apart = dy * dy + (du * du + dv * dv) / SHADE_CHROMA;
-    return this.trust[i] / (1 + apart * apart * apart);
+    const apart = dy * dy + (du * du + dv * dv) / (SHADE_TINT * LEVEL * SHADE_TINT * LEVEL);
+    return this.trust[i] / 255 / (1 + apart * apart * apart);
   }
 
-  /** After `compare`. Each cell votes as far as `dancer` (0–1) leaves it free to. */
-  learn({ y, u, v }: Picture, area: Edges, { luma, chroma }: Tones, dancer: Float32Array): void {
-    const { y: plateY, u: plateU, v: plateV, spread, votes, distance } = this;
+  /** After `compare`. Each cell votes as far as `guard` (0–1), the chance of a dancer, leaves it free to. */
+  learn({ picture: { y, u, v }, area }: View, { luma, chroma }: Tones, guard: Float32Array): void {
+    const {
+      y: plateY,
+      u: plateU,
+      v: plateV,
+      shimmer,
+      votes,
+      openness,
+      distance,
+      trust,
+      match,
+    } = this;
+    const same = (SAME_COLOUR * EIGHTHS) | 0;
     for (let row = area.top; row < area.bottom; row++) {
+      const refreshed = this.isRefreshed(row);
       for (let i = row * COLUMNS + area.left, end = row * COLUMNS + area.right; i < end; i++) {
-        const vote = 1 - dancer[i];
+        const plain = match[i] >= PLAIN_MATCH;
+        if (plain && !refreshed) continue;
+        const agrees = distance[i] < same;
+        const vote = 1 - guard[i];
         if (vote < 0.02) continue;
-        const held = votes[i];
-        const apart = distance[i];
-        if (held > 0 && apart < SAME_COLOUR) {
-          const total = held + vote;
-          const rate = total * MIN_RATE < 1 ? vote / total : vote * MIN_RATE;
-          plateY[i] += rate * (luma[y[i]] - plateY[i]);
-          plateU[i] += rate * (chroma[u[i]] - plateU[i]);
-          plateV[i] += rate * (chroma[v[i]] - plateV[i]);
-          spread[i] += vote * SPREAD_RATE * (MIN_SPREAD + spread[i] * (apart - 1));
-          if (vote > this.clean[i])
-            this.clean[i] +=
-              CLEAN_RATE *
-              (vote ** CLEAN_POW - this.clean[i] > 0 ? vote ** CLEAN_POW - this.clean[i] : 0);
-          votes[i] = total < MAX_VOTES ? total : MAX_VOTES;
+        let held = votes[i];
+        if (agrees && held > 0) {
+          const weight = plain ? vote * REFRESH_FRAMES : vote;
+          held += weight;
+          const rate = held * DRIFT_RATE < 1 ? weight / held : weight * DRIFT_RATE;
+          plateY[i] += (rate * (luma[y[i]] - plateY[i])) | 0;
+          plateU[i] += (rate * (chroma[u[i]] - plateU[i])) | 0;
+          plateV[i] += (rate * (chroma[v[i]] - plateV[i])) | 0;
+          if (held > MAX_VOTES) held = MAX_VOTES;
+          if (vote > openness[i]) openness[i] = Math.max(openness[i], vote ** OPENNESS_POWER);
         } else if (held > vote) {
-          votes[i] = held - vote;
+          held -= vote;
         } else {
           const here = luma[y[i]];
           const across = here - luma[y[i > 0 ? i - 1 : i]];
@@ -125,95 +147,52 @@ export class Plate {
           plateY[i] = here;
           plateU[i] = chroma[u[i]];
           plateV[i] = chroma[v[i]];
-          spread[i] = FIRST_SPREAD + EDGE_SPREAD * (across * across + down * down);
-          votes[i] = vote;
-          this.clean[i] = vote ** CLEAN_POW;
+          shimmer[i] = (EDGE_SPREAD / EIGHTHS) * (across * across + down * down);
+          openness[i] = vote === 1 ? 1 : vote ** OPENNESS_POWER;
+          held = vote;
         }
+        votes[i] = held;
+        trust[i] = (255 * openness[i] * held) / (held + HALF_TRUST);
       }
     }
   }
 
-  /** The levels that bring `picture` to the plate's brightness, or `guess` where too little is known. */
-  exposureOf(picture: Picture, area: Edges, dancer: Edges, guess: Levels): Levels {
+  /** The levels that bring the view to the plate's brightness, judged outside `dancer`. */
+  exposureOf({ picture, area }: View, dancer: Edges, guess: Exposure): Exposure {
     const seen: number[] = [];
     const known: number[] = [];
-    for (let row = area.top; row < area.bottom; row += EXPOSURE_STEP) {
-      for (let x = area.left + (row % EXPOSURE_STEP); x < area.right; x += EXPOSURE_STEP) {
+    for (let row = area.top; row < area.bottom; row += EXPOSURE_TILE) {
+      for (let x = area.left; x < area.right; x += EXPOSURE_TILE) {
         const i = row * COLUMNS + x;
-        if (this.votes[i] < 0.5 || holds(dancer, x, row)) continue;
+        if (this.trust[i] === 0 || holds(dancer, x, row)) continue;
         seen.push(picture.y[i]);
-        known.push(this.y[i]);
+        known.push(this.y[i] / LEVEL);
       }
     }
-    if (seen.length < MIN_EXPOSURE_CELLS) return guess;
-    const offsets = Float32Array.from(seen, (byte, n) => known[n] - byte * guess.gain).sort();
-    let levels = { gain: guess.gain, bias: offsets[offsets.length >> 1] };
-    for (const outlier of [2 * EXPOSURE_OUTLIER, EXPOSURE_OUTLIER]) {
-      let [total, sumSeen, sumKnown, squaresSeen, squaresKnown] = [0, 0, 0, 0, 0];
-      for (let n = 0; n < seen.length; n++) {
-        const error = (seen[n] * levels.gain + levels.bias - known[n]) / outlier;
-        const weight = 1 / (1 + error * error) ** 2;
-        total += weight;
-        sumSeen += weight * seen[n];
-        sumKnown += weight * known[n];
-        squaresSeen += weight * seen[n] * seen[n];
-        squaresKnown += weight * known[n] * known[n];
-      }
-      // A bare wall has no contrast to compare, and keeps the gain as it was.
-      const prior = total * EXPOSURE_OUTLIER ** 2;
-      const contrastKnown = squaresKnown - sumKnown ** 2 / total + prior;
-      const contrastSeen = squaresSeen - sumSeen ** 2 / total + prior / guess.gain ** 2;
-      const gain = clamp(Math.sqrt(contrastKnown / contrastSeen), guess.gain / 2, guess.gain * 2);
-      levels = { gain, bias: (sumKnown - gain * sumSeen) / total };
-    }
-    return levels;
+    return fitExposure(seen, known, guess);
   }
 
-  /** Where the plate's cells lie in `picture`, which should be within a cell or two of it. */
-  offsetIn(picture: Picture, area: Edges, dancer: Edges, levels: Levels): Transform {
-    const { votes } = this;
+  /** Where the plate's cells lie in the view, which should be within a cell or two of it. */
+  offsetIn({ picture, area }: View, dancer: Edges, levels: Levels): Transform {
+    const { trust } = this;
     const landmarks = pickLandmarks(
       { w: COLUMNS, h: ROWS, values: this.y },
       area,
       dancer,
       LANDMARK_TILE,
       i =>
-        Math.min(votes[i], votes[i - 1], votes[i + 1], votes[i - COLUMNS], votes[i + COLUMNS]) >
-        0.5,
+        Math.min(trust[i], trust[i - 1], trust[i + 1], trust[i - COLUMNS], trust[i + COLUMNS]) > 64,
+      LEVEL,
     );
     return align(landmarks, { w: COLUMNS, h: ROWS, values: picture.y }, levels, IDENTITY);
   }
 
-  /** Moves to a new grid. `toOld` takes its cells to the old one's; those beyond it are unknown. */
   regrid(toOld: Transform): void {
-    const source = (origin: number, cell: number) =>
-      Math.floor(origin + toOld.scale * (cell + 0.5));
-    const columns = Int32Array.from({ length: COLUMNS }, (_, x) => source(toOld.x, x));
-    const first = columns.findIndex(x => x >= 0);
-    const last = columns.filter(x => x < COLUMNS).length;
-    const moved = (old: Float32Array) => {
-      const values = new Float32Array(CELLS);
-      for (let y = 0; y < ROWS && first >= 0 && first < last; y++) {
-        const start = source(toOld.y, y) * COLUMNS;
-        if (start < 0 || start >= CELLS) continue;
-        if (toOld.scale === 1) {
-          values.set(
-            old.subarray(start + columns[first], start + columns[last - 1] + 1),
-            y * COLUMNS + first,
-          );
-        } else {
-          for (let x = first; x < last; x++) values[y * COLUMNS + x] = old[start + columns[x]];
-        }
-      }
-      return values;
-    };
-    this.y = moved(this.y);
-    this.u = moved(this.u);
-    this.v = moved(this.v);
-    this.spread = moved(this.spread);
-    this.votes = moved(this.votes);
-    this.still = moved(this.still);
-    this.clean = moved(this.clean);
-    this.last = moved(this.last);
+    const { y, u, v, shimmer, votes, openness, trust, match } = this;
+    regridLayers([y, u, v, shimmer, votes, openness, trust, match], toOld);
+  }
+
+  private isRefreshed(row: number): boolean {
+    return (row + this.frame) % REFRESH_FRAMES === 0;
   }
 }

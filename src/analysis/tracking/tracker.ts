@@ -2,37 +2,23 @@ import { LOST_AFTER_MS, LOST_CONFIDENCE } from '../../constants/limits';
 import type { Rect } from '../../types/geometry';
 import type { FrameReader, VideoInfo } from '../../types/media';
 import type { TrackFrame, TrackSeed } from '../../types/tracking';
+import { union } from '../geometry';
 import type { Pacer } from '../pacer';
-import { travel, type Luma } from './alignment';
-import type { View } from './appearance';
-import { Camera } from './camera';
-import { Follower } from './follower';
-import {
-  cellsWithin,
-  COLUMNS,
-  compose,
-  gridAround,
-  grow,
-  invert,
-  mapEdges,
-  ROWS,
-  toFractions,
-  toPixels,
-  WHOLE_GRID,
-  type Edges,
-  type Transform,
-} from './grid';
+import { grow, toPixels, type Edges } from './grid';
+import { Lens } from './lens';
+import { Pursuit, type Report } from './pursuit';
 
-const STEP_MS = 83.33;
-const THUMBNAIL_PIXELS = 5000;
-const REREAD_CELLS = 0.15;
-const OPENING_MS = 2500;
-const OPENING_TRAVEL = 22;
+/** Twelve frames a second. Every rate "per frame" in this folder assumes it. */
+const STEP_MS = 83.333;
+/** What is left of the confidence after each frame without the dancer, so that a blink is no loss. */
+const FADE = 0.5;
+/** A box drawn smaller than this many pixels either way is widened to it. */
+const MIN_SEED_PIXELS = 8;
 
 export interface TrackerOptions {
   video: VideoInfo;
   seed: TrackSeed;
-  /** The frame without its bars. */
+  /** The frame without its bars, or the whole frame where they are unknown. */
   picture: Rect;
   /** Whether to search for the dancer after a loss or a cut, instead of giving up. */
   redetect: boolean;
@@ -41,92 +27,56 @@ export interface TrackerOptions {
 export interface Tracker {
   /** 'lost' once it has given up, and 'done' at the end of the video. */
   readonly state: 'tracking' | 'lost' | 'done';
-  /** Goes on from where it stopped to `untilMs`, and gives the new frames. It seeks for itself. */
+  /**
+   * Goes on from where it stopped until it has passed `untilMs`, and gives the new frames in order.
+   * It seeks for itself. The first call starts with the seed's frame, and covers up to 2.6 s however
+   * little is asked for. If a call rejects, the next one gives its frames too.
+   */
   run(reader: FrameReader, untilMs: number, pacer: Pacer): Promise<TrackFrame[]>;
 }
 
-export function createTracker({ video, seed, picture, redetect }: TrackerOptions): Tracker {
-  const { width, height } = video;
-  const limits = toPixels(picture, width, height);
-  const pixel = Math.sqrt((picture.w * width * picture.h * height) / THUMBNAIL_PIXELS);
-  const thumb = { x: limits.left, y: limits.top, scale: pixel };
-  const [tw, th] = [
-    Math.round((picture.w * width) / pixel),
-    Math.round((picture.h * height) / pixel),
-  ];
-  const thumbRect = toFractions(
-    mapEdges(thumb, { left: 0, top: 0, right: tw, bottom: th }),
-    width,
-    height,
-  );
-  const seedBox = toPixels(seed.box, width, height);
-  let grid = gridAround(seedBox);
-  let camera: Camera;
-  let follower: Follower;
-  let lastMs = -Infinity;
-  let dueMs = seed.tMs;
-  let seenMs = seed.tMs;
-  let state: Tracker['state'] = 'tracking';
+function widened(box: Edges): Edges {
+  const lacking = (side: number) => Math.max(0, MIN_SEED_PIXELS - side) / 2;
+  return grow(box, lacking(box.right - box.left), lacking(box.bottom - box.top));
+}
 
-  let opening: any[] | null = [];
-  let toFirst = { x: 0, y: 0, scale: 1 };
-  let firstView: View;
-  let firstBox: Edges;
-  function replay(frames: TrackFrame[]) {
-    const steps = opening!;
-    opening = null;
-    follower.regrid(invert(toFirst));
-    const { tones } = follower.appearance;
-    tones.expose(tones.base);
-    follower.appearance.rehearsing = false;
-    follower.meet(firstView, firstBox);
-    steps.forEach(({ view, grid, tMs, toOld, levels, cut }, n) => {
-      tones.expose(levels);
-      const confidence = follower.step(view);
-      frames[n + 1] = {
-        tMs,
-        confidence,
-        cut,
-        box: toFractions(mapEdges(grid, follower.body.box), width, height),
-      };
-      if (toOld) follower.regrid(toOld);
-    });
+export function createTracker({ video, seed, picture, redetect }: TrackerOptions): Tracker {
+  const lens = new Lens(video, union(picture, seed.box));
+  const box = widened(toPixels(seed.box, video));
+  let last: TrackFrame = { tMs: seed.tMs, box: seed.box, confidence: 1, cut: false };
+  const ready = [last];
+  let state: Tracker['state'] = 'tracking';
+  let pursuit: Pursuit | null = null;
+  let readMs = -Infinity;
+  let dueMs = seed.tMs;
+  let unsureSinceMs: number | null = null;
+
+  function report({ tMs, seen, cut }: Report) {
+    if (state === 'lost') return;
+    const shown = seen && lens.shown(seen.box);
+    const confidence = shown ? Math.min(1, seen.clarity) : cut ? 0 : FADE * last.confidence;
+    last = { tMs, box: shown ?? last.box, confidence, cut };
+    ready.push(last);
+    unsureSinceMs = confidence < LOST_CONFIDENCE ? (unsureSinceMs ?? tMs) : null;
+    if (!redetect && unsureSinceMs !== null && tMs - unsureSinceMs >= LOST_AFTER_MS) state = 'lost';
   }
-  async function thumbnail(reader: FrameReader): Promise<Luma> {
-    return { w: tw, h: th, values: (await reader.pixels(thumbRect, tw, th)).y };
-  }
-  async function look(reader: FrameReader): Promise<View> {
-    return {
-      picture: await reader.pixels(
-        toFractions(mapEdges(grid, WHOLE_GRID), width, height),
-        COLUMNS,
-        ROWS,
-      ),
-      area: cellsWithin(mapEdges(invert(grid), limits), WHOLE_GRID),
-    };
-  }
-  async function step(reader: FrameReader, tMs: number): Promise<TrackFrame> {
-    const { motion, cut } = camera.follow(
-      await thumbnail(reader),
-      mapEdges(compose(invert(thumb), grid), follower.body.box),
-    );
-    grid = compose(compose(thumb, compose(motion, invert(thumb))), grid);
-    let view = await look(reader);
-    const { plate, tones } = follower.appearance;
-    const avoid = grow(follower.body.box, 3, 2);
-    tones.expose(plate.exposureOf(view.picture, view.area, avoid, tones.levels));
-    const offset = plate.offsetIn(view.picture, view.area, avoid, tones.levels);
-    if (travel(offset, COLUMNS, ROWS) > REREAD_CELLS) {
-      grid = compose(grid, offset);
-      view = await look(reader);
+
+  /** The frame nearest to the due time, which is never one that has been read. */
+  const nextMinMs = () => Math.max(readMs + 1, dueMs - Math.min(STEP_MS, 1000 / video.fps) / 2);
+  const wantsMore = (untilMs: number) =>
+    state === 'tracking' && (readMs < untilMs || !pursuit || pursuit.owesReports);
+
+  async function step(reader: FrameReader, pacer: Pacer) {
+    const tMs = await reader.advance(nextMinMs());
+    if (tMs === null) {
+      await pursuit?.flush(pacer);
+      if (state === 'tracking') state = 'done';
+      return;
     }
-    const confidence = follower.step(view);
-    const box = toFractions(mapEdges(grid, follower.body.box), width, height);
-    const toOld = follower.recentre();
-    opening?.push({ view, grid, tMs, toOld, levels: tones.levels, cut });
-    if (toOld) toFirst = compose(toFirst, toOld);
-    if (toOld) grid = compose(grid, toOld);
-    return { tMs, box, confidence, cut };
+    if (pursuit) await pursuit.follow(reader, tMs, pacer);
+    else pursuit = await Pursuit.start(reader, { lens, startMs: seed.tMs, box, redetect, report });
+    readMs = tMs;
+    dueMs = Math.max(dueMs + STEP_MS, tMs + STEP_MS / 2);
   }
 
   return {
@@ -134,35 +84,12 @@ export function createTracker({ video, seed, picture, redetect }: TrackerOptions
       return state;
     },
     async run(reader, untilMs, pacer) {
-      const frames: TrackFrame[] = [];
-      if (state !== 'tracking' || lastMs >= untilMs) return frames;
-      await reader.seek(dueMs);
-      while (state === 'tracking' && lastMs < untilMs) {
-        const tMs = await reader.advance(Math.max(lastMs + 1, dueMs - 500 / video.fps));
-        if (tMs === null) {
-          state = 'done';
-          break;
-        }
-        if (lastMs === -Infinity) {
-          camera = new Camera(await thumbnail(reader));
-          follower = new Follower(
-            (firstView = await look(reader)),
-            (firstBox = mapEdges(invert(grid), seedBox)),
-          );
-          frames.push({ ...seed, confidence: 1, cut: false });
-        } else frames.push(await step(reader, tMs));
-        if (
-          opening &&
-          (tMs > seed.tMs + OPENING_MS || travel(toFirst, COLUMNS, ROWS) > OPENING_TRAVEL)
-        )
-          replay(frames);
-        lastMs = tMs;
-        dueMs += STEP_MS;
-        if (frames[frames.length - 1].confidence >= LOST_CONFIDENCE) seenMs = tMs;
-        else if (!redetect && tMs - seenMs >= LOST_AFTER_MS) state = 'lost';
+      if (wantsMore(untilMs)) await reader.seek(Math.max(0, nextMinMs()));
+      while (wantsMore(untilMs)) {
+        await step(reader, pacer);
         if (pacer.due()) await pacer.rest();
       }
-      return frames;
+      return ready.splice(0);
     },
   };
 }

@@ -1,0 +1,98 @@
+// Finds the dancer again after a cut, or after they have been out of sight for a while.
+
+import type { FrameReader, Picture } from '../../types/media';
+import type { Pacer } from '../pacer';
+import type { CameraMove } from './camera';
+import { FIRST_FRAMES } from './follower';
+import { longerSide, mapEdges, type Edges, type Transform } from './grid';
+import type { Lens } from './lens';
+import { findCandidates } from './search';
+import type { Shot } from './shot';
+
+/** The share of their usual likeness that the dancer must show: a cut changes the light, too. */
+const LIKENESS_AFTER_CUT = 0.65;
+const LIKENESS_AFTER_LOSS = 0.8;
+/** A candidate's first box is rough, so this share of that likeness earns a trial. */
+const FIRST_GLANCE = 0.85;
+/** How many times larger or smaller the dancer can come back. */
+const RESIZE_AFTER_CUT = 3;
+const RESIZE_AFTER_LOSS = 1.5;
+/** Among dancers in one costume, the nearest to the last place wins: likeness per picture's length. */
+const DISTANCE_COST = 0.15;
+/** The share of a candidate that must move, on average, so that a dark pillar is no dancer in black. */
+const MIN_LIVELINESS = 0.08;
+
+export interface Loss {
+  /** The shot in which the dancer was last seen. */
+  shot: Shot;
+  /** Where, in the video's pixels. */
+  box: Edges;
+  /** Whether the video has cut since. */
+  afterCut: boolean;
+}
+
+/** Boxes, in the video's pixels, that may hold the dancer. */
+export async function searchPicture(
+  { shot, afterCut }: Loss,
+  { lens, thumbnail, move }: { lens: Lens; thumbnail: Picture; move: CameraMove },
+  pacer: Pacer,
+): Promise<Edges[]> {
+  const { tones, costume, body } = shot.follower;
+  const height = (body.size * shot.take.grid.scale) / lens.thumbnailToVideo.scale;
+  const resize = afterCut ? RESIZE_AFTER_CUT : RESIZE_AFTER_LOSS;
+  const heights = { minHeight: height / resize, maxHeight: height * resize };
+  const found = await findCandidates({ thumbnail, move, tones, costume, ...heights }, pacer);
+  return found.map(box => mapEdges(lens.thumbnailToVideo, box));
+}
+
+/** The candidate's likeness as a share of what the dancer must show. */
+function likenessOf(candidate: Shot, { shot, afterCut }: Loss): number {
+  const needed =
+    shot.follower.usualLikeness * (afterCut ? LIKENESS_AFTER_CUT : LIKENESS_AFTER_LOSS);
+  return candidate.follower.usualLikeness / needed;
+}
+
+/** Follows the likeliest candidate for a few frames, before believing in them. */
+export class Trial {
+  private frames = 0;
+  private liveliness = 0;
+
+  private constructor(
+    readonly shot: Shot,
+    private readonly loss: Loss,
+  ) {}
+
+  /** Null if none of the boxes on the held frame is worth a trial. */
+  static async open(
+    reader: FrameReader,
+    boxes: Edges[],
+    loss: Loss,
+    pacer: Pacer,
+  ): Promise<Trial | null> {
+    let best: Shot | null = null;
+    let bestScore = -Infinity;
+    for (const box of boxes) {
+      if (pacer.due()) await pacer.rest();
+      const shot = await loss.shot.audition(reader, box);
+      const likeness = likenessOf(shot, loss);
+      const distance =
+        Math.abs(shot.box.left + shot.box.right - loss.box.left - loss.box.right) / 2;
+      const score = likeness - (DISTANCE_COST * distance) / longerSide(shot.lens.limits);
+      if (likeness >= FIRST_GLANCE && score > bestScore) [best, bestScore] = [shot, score];
+    }
+    return best && new Trial(best, loss);
+  }
+
+  /** Follows the candidate into the held frame. `motion` is the camera's, in the video's pixels. */
+  async step(reader: FrameReader, motion: Transform): Promise<'open' | 'passed' | 'failed'> {
+    const { shot } = this;
+    shot.recentre(true);
+    await shot.read(reader, motion);
+    shot.step();
+    this.liveliness += shot.follower.liveliness / FIRST_FRAMES;
+    if (++this.frames < FIRST_FRAMES) return 'open';
+    return likenessOf(shot, this.loss) >= 1 && this.liveliness >= MIN_LIVELINESS
+      ? 'passed'
+      : 'failed';
+  }
+}

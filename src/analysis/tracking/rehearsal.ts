@@ -1,0 +1,58 @@
+// At first the room behind the dancer is unknown, and a drawn box holds some of it. So the opening is
+// followed twice: once to uncover the room, and again, from the same pictures, for the boxes.
+
+import { travel } from './alignment';
+import { COLUMNS, compose, IDENTITY, invert, ROWS, type Edges, type Transform } from './grid';
+import type { Shot, Take } from './shot';
+
+/** Short enough to fit in the first stretch that the app asks for. */
+const OPENING_MS = 2500;
+/** Once the grid has moved this many cells, the dancer has left the first box, and it is about to scroll off. */
+const MAX_TRAVEL_CELLS = 22;
+
+interface Step {
+  tMs: number;
+  take: Take;
+  /** How the grid moved after this frame. */
+  toOld: Transform | null;
+}
+
+export class Rehearsal {
+  private readonly first: Take;
+  private readonly firstBox: Edges;
+  private readonly steps: Step[] = [];
+  private toFirst = IDENTITY;
+
+  constructor(
+    private readonly shot: Shot,
+    private readonly startMs: number,
+  ) {
+    this.first = shot.take;
+    this.firstBox = shot.follower.body.box;
+  }
+
+  /** Follows the frame that the shot has just read, and keeps it. Gives whether that is enough. */
+  record(tMs: number): boolean {
+    const { take } = this.shot;
+    this.shot.step();
+    const toOld = this.shot.recentre(false);
+    this.steps.push({ tMs, take, toOld });
+    this.toFirst = compose(this.toFirst, toOld ?? IDENTITY);
+    return (
+      tMs - this.startMs >= OPENING_MS || travel(this.toFirst, COLUMNS, ROWS) > MAX_TRAVEL_CELLS
+    );
+  }
+
+  /** Starts again with the room known. Each time it yields, the shot holds the frame of that time. */
+  *replay(): Generator<number, void> {
+    const { shot, first } = this;
+    shot.regrid(invert(this.toFirst));
+    shot.take = first;
+    shot.follower.meet(first.view, first.exposure, this.firstBox);
+    for (const { tMs, take, toOld } of this.steps) {
+      shot.take = take;
+      yield tMs;
+      if (toOld) shot.regrid(toOld);
+    }
+  }
+}
