@@ -15,6 +15,9 @@ function travel(view: Dance, from: number, to: number): number {
   return Math.max(...times(from, to).map(s => distance(view(s), view(from)))) / view(from).h;
 }
 
+const largestStep = (view: Dance, to: number) =>
+  Math.max(...times(0, to, 30).map(s => distance(view(s), view(s + 1 / 30))));
+
 const momentsCutOff = (view: Dance, dance: Dance, to: number) =>
   times(0, to, 30).filter(s => !holds(view(s), dance(s)));
 
@@ -90,6 +93,13 @@ describe('Auto-Zoom', () => {
     expect(dance(8).h / view(8).h).toBeCloseTo(0.4);
   });
 
+  it('does not jump when someone passes close to the lens', () => {
+    const dance = (s: number) => (during(s, 8, 10) ? null : standing(s < 8 ? 0.4 : 0.55));
+    const view = film(cutAt(cutAt(track(0, 16, dance), 8), 10));
+    expect(largestStep(view, 16)).toBeLessThan(0.01);
+    expect(holds(view(10), standing(0.55))).toBe(true);
+  });
+
   it('cuts to the resting view when the new shot has no dancer', () => {
     const view = film(
       cutAt(
@@ -106,8 +116,7 @@ describe('Auto-Zoom', () => {
     expect(travel(view, 0, 5.5)).toBeLessThan(1e-9);
     for (const s of times(9, 13)) expect(distance(view(s), REST)).toBeLessThan(1e-9);
     expect(0.16 / view(15).h).toBeCloseTo(0.4);
-    const steps = times(0, 20, 30).map(s => distance(view(s), view(s + 1 / 30)));
-    expect(Math.max(...steps)).toBeLessThan(0.02);
+    expect(largestStep(view, 20)).toBeLessThan(0.02);
   });
 
   it('rests before a track that starts mid-clip, and in a gap between two tracks', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '../../../scripts/scene/random';
 import {
   CAMERA_LOOK_AHEAD_MS,

@@ -64,16 +64,20 @@ function cutTime(frames: readonly TrackFrame[], index: number): number {
 }
 
 /**
- * Whether the dancer next shows where they last were. Then a reported cut needs no new framing, and
- * may only be a flash, or someone who passes close to the lens.
+ * Not every cut needs a new framing. The dancer may come back just where they were, as after a
+ * flash; or the picture may cut away and back without them, as when someone passes close to the
+ * lens. Gives the time up to which cuts are such interruptions, from the one at `index`.
  */
-function returnsInPlace(frames: readonly TrackFrame[], index: number, last: TrackFrame): boolean {
+function interruptionEnd(frames: readonly TrackFrame[], index: number, last: TrackFrame): number {
+  let endMs = -Infinity;
   for (let i = index; i < frames.length && frames[i].tMs - last.tMs <= BRIDGED_GAP_MS; i++) {
-    if (isTrusted(frames, i)) {
-      return overlapRatio(frames[i].box, last.box) >= SAME_PLACE_OVERLAP;
-    }
+    const { tMs, box, cut } = frames[i];
+    // Cuts on neighbouring frames are one transition.
+    if (cut && tMs - frames[index].tMs > FRAME_GAP_MS) endMs = tMs;
+    if (isTrusted(frames, i))
+      return overlapRatio(box, last.box) >= SAME_PLACE_OVERLAP ? tMs : endMs;
   }
-  return false;
+  return endMs;
 }
 
 /** Splits a track where the video cuts, and where the dancer is gone for long. */
@@ -81,9 +85,13 @@ export function findRuns(frames: readonly TrackFrame[]): Run[] {
   const runs: Run[] = [];
   let open: { run: Run; last: TrackFrame } | null = null;
   let shotStartMs = 0;
+  let ignoreCutsToMs = -Infinity;
   for (let i = 0; i < frames.length; i++) {
     const frame = frames[i];
-    if (frame.cut && !(open && returnsInPlace(frames, i, open.last))) {
+    if (frame.cut && open && frame.tMs > ignoreCutsToMs) {
+      ignoreCutsToMs = interruptionEnd(frames, i, open.last);
+    }
+    if (frame.cut && frame.tMs > ignoreCutsToMs) {
       shotStartMs = cutTime(frames, i);
       if (open && shotStartMs < open.run.fadeOut.toMs) open.run.fadeOut = instant(shotStartMs);
       open = null;
