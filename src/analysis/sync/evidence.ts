@@ -12,10 +12,10 @@ const CLARITY_GAIN = { min: 0.1, max: 2 };
 const REAL_EVIDENCE = 12;
 /** The evidence that the best of a few thousand lags has by chance. */
 const CHANCE_EVIDENCE = 4;
-/** Exact repeats measure up to a tenth apart. With this, such a lead stays under the threshold. */
-const LEAD_SCALE = 0.4;
+/** Exact repeats measure up to 13% apart. With this, such a lead stays under the threshold. */
+const LEAD_SCALE = 0.45;
 /** Added to the scale in inverse proportion to the evidence: weak peaks need a longer lead. */
-const LEAD_NOISE = 9;
+const LEAD_NOISE = 8;
 
 function evidenceOf({ height, clarity }: Candidate): number {
   const gain = Math.min(CLARITY_GAIN.max, Math.max(CLARITY_GAIN.min, clarity - CHANCE_CLARITY));

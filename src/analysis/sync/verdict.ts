@@ -10,6 +10,8 @@ const OUTSIDE_WEIGHT = 0.75;
 const LIMIT_SLACK_MS = 50;
 /** The clarity that a match needs, per unit of its best rival's standing, when much is unheard. */
 const CLARITY_PER_RIVAL = 8;
+/** Above the threshold of a match: a missing place is worse than one more to step through. */
+const UNLISTED_CONFIDENCE = 0.45;
 
 export interface Search {
   maxOffsetMs: number;
@@ -54,7 +56,7 @@ export function decide(candidates: Candidate[], search: Search): SyncResult {
 
   const isBeaten = (place: Candidate) =>
     candidates.some(
-      other => confidenceOver(other, 1 / weighed(other, place)) >= SYNC_MIN_CONFIDENCE,
+      other => confidenceOver(other, 1 / weighed(other, place)) >= UNLISTED_CONFIDENCE,
     );
   const candidatesMs = inside
     .filter(place => isReal(place) && !isBeaten(place))
