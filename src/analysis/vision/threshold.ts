@@ -8,7 +8,7 @@ const MIN_LEVELS = 4;
 /** A change counts from this share of the image's contrast, so dim video is judged like bright. */
 const CONTRAST_SHARE = 0.09;
 /** Or from this share of the steeper moving edges, for a faint dancer in a stark scene. */
-const EDGE_SHARE = 0.105;
+const EDGE_SHARE = 0.11;
 /** Those edges are sought at this share of the first threshold, and at least this many are needed. */
 const PROBE_SHARE = 0.4;
 const MIN_EDGES = 10;

@@ -1,8 +1,8 @@
 import type { Rect } from '../../../types/geometry';
 import type { VideoShape } from '../../../types/media';
-import { centreOf, clamp, intersection, rectAround, union } from '../../geometry';
+import { clamp, intersection, union } from '../../geometry';
 import { quantile } from '../../vision/grey';
-import { dancerBoxes } from './movers';
+import { dancerBoxes, enlarged } from './movers';
 import type { Sighting } from './sightings';
 
 /** With motion at fewer of the moments than this, too little is known to crop. */
@@ -23,8 +23,7 @@ const SURROUNDINGS = 1.4;
 
 /** The action with enough of the room round it to follow the camera by. */
 export function surroundings(action: Rect, picture: Rect): Rect {
-  const around = rectAround(centreOf(action), SURROUNDINGS * action.w, SURROUNDINGS * action.h);
-  return intersection(around, picture);
+  return intersection(enlarged(action, SURROUNDINGS, SURROUNDINGS), picture);
 }
 
 /** Everything that the dancers do, with a margin. It is the whole `region` where that is unclear. */

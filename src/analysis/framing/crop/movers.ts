@@ -17,8 +17,19 @@ const LIMB_REACH = { w: 1.3, h: 1.5 };
 /** A sweep may be a dancer if it comes at this share of the moments, or if dancers are this tall. */
 const MAX_PASSING_SHARE = 0.2;
 const TALL_DANCER = 0.7;
+/** The camera has jolted when its misfit is over this many pixels, and this many times the usual. */
+const JOLT_MISFIT = 0.45;
+const JOLT_RATIO = 1.5;
+/** A jolt stirs the room too, so a box then counts only within this many times the others' reach. */
+const JOLT_REACH = 1.5;
 
 const meet = (a: Rect, b: Rect) => overlapRatio(a, b) > 0;
+const holds = (outer: Rect, { x, y, w, h }: Rect) =>
+  x >= outer.x && y >= outer.y && x + w <= outer.x + outer.w && y + h <= outer.y + outer.h;
+
+export function enlarged(box: Rect, across: number, down: number): Rect {
+  return rectAround(centreOf(box), across * box.w, down * box.h);
+}
 
 /** The mass of the heaviest mover at a usual moment. */
 export function usualMass(sightings: Sighting[]): number {
@@ -37,7 +48,7 @@ export function boxOfBodies(
   const reaches = real
     .filter(({ mass }) => mass >= BODY_SHARE * heaviest)
     .filter(({ box, mass }) => mass >= SURE_SHARE * heaviest || isLikely(box))
-    .map(({ box }) => rectAround(centreOf(box), LIMB_REACH.w * box.w, LIMB_REACH.h * box.h));
+    .map(({ box }) => enlarged(box, LIMB_REACH.w, LIMB_REACH.h));
   const parts = real.map(({ box }) => box).filter(box => reaches.some(reach => meet(reach, box)));
   return parts.length > 0 ? parts.reduce(union) : null;
 }
@@ -60,10 +71,18 @@ export function dancerBoxes(sightings: Sighting[], region: Rect): Rect[] {
     );
   }
 
-  return sightings.flatMap(({ quick, slow, laterMs, cameraStill }) =>
-    (laterMs <= lastMs ? [quick, slow] : [quick]).flatMap(movers => {
+  function boxesAt({ quick, slow, laterMs, cameraStill }: Sighting): Rect[] {
+    return (laterMs <= lastMs ? [quick, slow] : [quick]).flatMap(movers => {
       const staying = movers.filter(({ sweeping }) => !(sweeping && sweepsArePassers));
       return boxOfBodies(staying, usual, box => cameraStill || recurs(box)) ?? [];
-    }),
-  );
+    });
+  }
+
+  const misfits = sightings.map(({ misfit }) => misfit);
+  const jolt = Math.max(JOLT_MISFIT, JOLT_RATIO * quantile(misfits, 0.5));
+  const steady = sightings.filter(({ misfit }) => misfit <= jolt).flatMap(boxesAt);
+  if (steady.length === 0) return [];
+  const reach = enlarged(steady.reduce(union), JOLT_REACH, JOLT_REACH);
+  const jolted = sightings.filter(({ misfit }) => misfit > jolt).flatMap(boxesAt);
+  return [...steady, ...jolted.filter(box => holds(reach, box))];
 }

@@ -25,6 +25,8 @@ export interface Mover extends Blob {
 export interface Sighting {
   tMs: number;
   cameraStill: boolean;
+  /** How badly the camera's motion was fitted, in pixels. */
+  misfit: number;
   /** Between the moment's two frames. */
   quick: Mover[];
   /** Between this moment and `laterMs`, which shows slow movers too. It needs a steady camera. */
@@ -111,7 +113,14 @@ export async function findSightings(
       const linesUp = drift.misfit < MAX_MISFIT && travelOf(drift, from) < MAX_DRIFT;
       if (linesUp) slow = movers(from, firsts[later], drift, SLOW_STARKNESS);
     }
-    sightings.push({ tMs, cameraStill, quick, slow, laterMs: moments[later][0].tMs });
+    sightings.push({
+      tMs,
+      misfit: motion.misfit,
+      cameraStill,
+      quick,
+      slow,
+      laterMs: moments[later][0].tMs,
+    });
   }
   return sightings;
 }
