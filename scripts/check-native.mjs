@@ -91,7 +91,9 @@ function checkAutolinking(platform) {
     name => name !== 'react-native' && existsSync(join(ROOT, 'node_modules', name, platform)),
   );
   const unlinked = [...localModules, ...libraries].filter(name => !linked.includes(name));
-  assert.deepEqual(unlinked, [], `Autolinking misses these on ${platform}`);
+  // Android has the system's document picker, so package.json leaves the image picker out there.
+  const unused = platform === 'android' ? ['react-native-image-picker'] : [];
+  assert.deepEqual(unlinked, unused, `Autolinking misses these on ${platform}`);
 }
 
 /** Merges permissions as Gradle does for a release, from every manifest that is not on Maven. */

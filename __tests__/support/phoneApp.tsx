@@ -7,7 +7,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { App } from '../../App';
 import { transact } from '../../src/services/database/connection';
 import { useSessions } from '../../src/stores/sessions';
-import { addVideo, fileSystem, INFO } from './fakePhoneMedia';
+import { addVideo, fileSystem, INFO, PHOTOS_FOLDER } from './fakePhoneMedia';
 import { fakeDurationsMs } from './fakeVideo';
 
 export const PATIENT = { timeout: 30_000 };
@@ -32,12 +32,13 @@ export const wipeSessions = () => transact(database => database.execAsync('DELET
 
 /** The address that a video in the user's library has on this platform. */
 export const addressOf = (name: string) =>
-  Platform.OS === 'ios' ? `file:///photos/${name}` : `content://documents/${name}`;
+  Platform.OS === 'ios' ? `ph://${name}` : `content://documents/${name}`;
+export const fileOf = (name: string) => addressOf(name).replace('ph://', PHOTOS_FOLDER);
 
 /** Puts a video in the user's library, and makes the system picker answer with it next. */
 export function willPick(name: string, changes = {}) {
-  const uri = addVideo(addressOf(name), changes);
-  fakeDurationsMs.set(uri, { ...INFO, ...changes }.durationMs);
+  const uri = addVideo(fileOf(name), changes);
+  fakeDurationsMs.set(addressOf(name), { ...INFO, ...changes }.durationMs);
   if (Platform.OS === 'android') {
     fileSystem.File.pickFileAsync.mockResolvedValueOnce({ result: new fileSystem.File(uri) });
   } else {

@@ -29,12 +29,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-media-library', () => ({
-  MediaSubtype: { HIGH_FRAME_RATE: 'highFrameRate' },
   getPermissionsAsync: async () => ({ ...jest.requireActual('./phoneMocks').photos }),
   Asset: class {
     file: string;
     constructor(id: string) {
-      this.file = id.replace('ph://', 'file:///photos/');
+      this.file = id.replace('ph://', jest.requireActual('./fakePhoneMedia').PHOTOS_FOLDER);
     }
     async getUri() {
       if (jest.requireActual('./fakePhoneMedia').files.has(this.file)) return this.file;

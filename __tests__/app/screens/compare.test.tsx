@@ -1,6 +1,7 @@
 import {
   addressOf,
   button,
+  fileOf,
   launch,
   openRecent,
   PATIENT,
@@ -63,7 +64,7 @@ test('a deleted video is asked for again, and the rest of the session is kept', 
   await startCompare();
   await press('−100 ms');
   await restart();
-  files.delete(addressOf('b.mov'));
+  files.delete(fileOf('b.mov'));
   await openRecent();
   await text('Video missing — choose again');
   willPick('another.mov');
@@ -73,7 +74,7 @@ test('a deleted video is asked for again, and the rest of the session is kept', 
 
 test('a video that goes while it is open gives way to its slot, and the players are released', async () => {
   await startCompare();
-  files.delete(addressOf('a.mov'));
+  files.delete(fileOf('a.mov'));
   await act(() => fakePlayerOf(addressOf('a.mov')).fail());
   expect(await text('Video missing — choose again')).toBeOnTheScreen();
   expect(fakePlayers).toHaveLength(0);
@@ -86,7 +87,7 @@ test('deleting a session leaves the user’s videos alone', async () => {
   await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await press('Delete');
   expect(await text(/No sessions yet/)).toBeOnTheScreen();
-  expect(files.has(addressOf('a.mov')) && files.has(addressOf('b.mov'))).toBe(true);
+  expect(files.has(fileOf('a.mov')) && files.has(fileOf('b.mov'))).toBe(true);
 });
 
 test('a change that cannot be stored is reported, and goes with the next one', async () => {

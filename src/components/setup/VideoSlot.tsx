@@ -40,6 +40,7 @@ export function VideoSlot({ label, title, pane, tint, video, busy, onPress }: Pr
       label={label}
       accessibilityHint={`${title}. ${detail}`}
       sink={0.02}
+      disabled={busy}
       style={[bigCard.card, { backgroundColor: tint.card }]}
       onPress={onPress}
     >
