@@ -73,9 +73,11 @@ function interruptionEnd(frames: readonly TrackFrame[], index: number, last: Tra
   for (let i = index; i < frames.length && frames[i].tMs - last.tMs <= BRIDGED_GAP_MS; i++) {
     const { tMs, box, cut } = frames[i];
     // Cuts on neighbouring frames are one transition.
-    if (cut && tMs - frames[index].tMs > FRAME_GAP_MS) endMs = tMs;
-    if (isTrusted(frames, i))
-      return overlapRatio(box, last.box) >= SAME_PLACE_OVERLAP ? tMs : endMs;
+    const cutsAgain = cut && tMs - frames[index].tMs > FRAME_GAP_MS;
+    if (cutsAgain && frames[i - 1].confidence < LOST_CONFIDENCE) endMs = tMs;
+    if (!isTrusted(frames, i)) continue;
+    if (overlapRatio(box, last.box) < SAME_PLACE_OVERLAP) break;
+    endMs = Math.max(endMs, frames[index].tMs);
   }
   return endMs;
 }
