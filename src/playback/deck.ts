@@ -69,6 +69,8 @@ export class Deck {
   private hasLanded(ms: number): boolean {
     if (this.lastSeekMs > LANDING_TIMEOUT_MS) return true;
     if (this.driver.isBusy()) return false;
-    return Math.abs(this.driver.positionMs() - ms) <= LANDING_TOLERANCE_MS;
+    const isThere = Math.abs(this.driver.positionMs() - ms) <= LANDING_TOLERANCE_MS;
+    // On Android the reading waits for the queued seek to begin, and only then is the player busy.
+    return isThere && !this.driver.isBusy();
   }
 }

@@ -50,7 +50,7 @@ export function createDriver(player: VideoPlayer): Driver {
     play(rate) {
       // Assigning the rate starts playback on iOS, so it is assigned nowhere else.
       player.playbackRate = rate;
-      if (!player.playing) player.play();
+      player.play();
     },
 
     pause: () => player.pause(),

@@ -19,7 +19,12 @@ const { notify } = jest.requireMock('../../../src/services/notify');
 const mediaLibrary = jest.requireMock('expo-media-library');
 const SAVED = [['success', 'Saved camera clip (reference not included)']];
 
-const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Fake timers run UI work that was queued during a tick 1 ms late, so later work could overtake it. */
+async function wait(ms: number) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await act(() => jest.advanceTimersByTime(1));
+}
+
 const reference = () => fakePlayerOf(addressOf('dance.mov'));
 const temporaryFiles = () => [...files.keys()].filter(uri => uri.startsWith('file:///cache/'));
 
@@ -37,7 +42,7 @@ async function openCamera() {
 async function startTake() {
   await openCamera();
   await press('Record');
-  await wait(3000);
+  await wait(3100);
 }
 
 beforeAll(() => {
@@ -113,7 +118,6 @@ test('a take that the system ends is saved, and stops the reference', async () =
 
 test('leaving the screen while recording saves first', async () => {
   await startTake();
-  await wait(500);
   const [, onBackKey] = backKey.mock.lastCall!;
   await act(async () => void onBackKey());
   await wait(1500);
