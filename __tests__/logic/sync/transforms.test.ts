@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { correlateBands } from '../../../src/analysis/sync/correlateBands';
+import { addCorrelation } from '../../../src/analysis/sync/correlateBands';
 import { binPlaces, fft, inverseFft } from '../../../src/analysis/sync/fft';
 import { song } from '../../support/music';
 import { tireless } from './rig';
@@ -38,7 +38,8 @@ test('the correlation equals the plain sum, in one block or several', async () =
     );
   const property = fc.asyncProperty(lengths, lengths, async (framesA, framesB) => {
     const [a, b] = [bandsOf(framesA, 0), bandsOf(framesB, 70_000)];
-    const correlation = await correlateBands(a, b, tireless, () => {});
+    const correlation = new Float32Array(framesA + framesB);
+    await addCorrelation(a, b, correlation, tireless, () => {});
     const lags = [1 - framesA, -4097, -4096, -1, 0, 1, 4095, 4096, 8200, framesB - 1];
     for (const lag of lags.filter(each => each > -framesA && each < framesB)) {
       let sum = 0;

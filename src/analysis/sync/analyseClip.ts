@@ -1,7 +1,7 @@
 import { SYNC_SPAN_MS } from '../../constants/limits';
 import type { AudioSource } from '../../types/media';
 import type { Pacer } from '../pacer';
-import { BAND_COUNT, measureFramePair } from './bandEnergy';
+import { BAND_COUNT, measureFrame } from './bandEnergy';
 import { createEnvelopeWriter } from './envelopes';
 import { readMono } from './mono';
 import { createOnsetWriter } from './onsetCurve';
@@ -12,8 +12,6 @@ import { FRAME, HOP, SAMPLES_PER_MS } from './units';
 const CHUNK = SYNC_SPAN_MS * SAMPLES_PER_MS;
 /** Up to this length (10 MB) the samples are kept. A longer clip is read again where it matches. */
 const MAX_KEPT = 5 * CHUNK;
-/** The samples that two frames in a row cover. */
-const PAIR = FRAME + HOP;
 
 /** Analyses the first `spanMs` of a clip, or all of a shorter one. */
 export async function analyseClip(
@@ -24,26 +22,24 @@ export async function analyseClip(
 ): Promise<ClipSound> {
   const analysedMs = Math.min(spanMs, source.durationMs);
   const length = Math.floor(analysedMs) * SAMPLES_PER_MS;
-  const frames = 2 * Math.max(0, Math.floor((length - PAIR) / (2 * HOP)) + 1);
+  const frames = Math.max(0, Math.floor((length - FRAME) / HOP) + 1);
   const envelopes = createEnvelopeWriter(frames);
   const onsets = createOnsetWriter(frames);
-  const first = new Float64Array(BAND_COUNT);
-  const second = new Float64Array(BAND_COUNT);
+  const energies = new Float64Array(BAND_COUNT);
   const kept = length <= MAX_KEPT ? new Float32Array(length) : null;
 
   let start = 0;
-  while (start + PAIR <= length) {
+  while (start + FRAME <= length) {
     const end = Math.min(length, start + CHUNK);
     const chunk = kept?.subarray(start, end) ?? new Float32Array(end - start);
     await readMono(source, start, chunk, pacer);
-    for (let at = 0; start + PAIR <= end; at += 2 * HOP, start += 2 * HOP) {
+    for (let at = 0; start + FRAME <= end; at += HOP, start += HOP) {
       if (pacer.due()) {
         onProgress?.(start / length);
         await pacer.rest();
       }
-      measureFramePair(chunk, at, first, second);
-      onsets.push(envelopes.push(first));
-      onsets.push(envelopes.push(second));
+      measureFrame(chunk, at, energies);
+      onsets.push(envelopes.push(energies));
     }
   }
   onProgress?.(1);

@@ -33,15 +33,16 @@ function transformBlock(
 }
 
 /**
- * The sum over bands and frames of a[t] × b[t + lag], for every lag, at index lag + a's length.
+ * Adds the sum over bands and frames of a[t] × b[t + lag] to `correlation`, at lag + a's length.
  * Long clips are cut into blocks; block pairs that lie equally far apart share one inverse transform.
  */
-export async function correlateBands(
+export async function addCorrelation(
   a: Int8Array[],
   b: Int8Array[],
+  correlation: Float32Array,
   pacer: Pacer,
   onProgress: OnProgress,
-): Promise<Float32Array> {
+): Promise<void> {
   const framesA = a[0].length;
   const framesB = b[0].length;
   const size = Math.min(MAX_SIZE, 2 ** Math.ceil(Math.log2(framesA + framesB)));
@@ -71,7 +72,6 @@ export async function correlateBands(
   }
 
   const places = binPlaces(size);
-  const correlation = new Float32Array(framesA + framesB);
   for (const [index, sum] of sums.entries()) {
     if (pacer.due()) await pacer.rest();
     for (let k = 0; k < size; k++) {
@@ -79,11 +79,11 @@ export async function correlateBands(
       scratch.im[k] = sum.im[places[k]];
     }
     inverseFft(scratch);
+    if (pacer.due()) await pacer.rest();
     const origin = framesA + (index - countA + 1) * blockA;
     const end = Math.min(blockB, correlation.length - origin);
     for (let lag = Math.max(1 - blockA, -origin); lag < end; lag++) {
       correlation[origin + lag] += scratch.re[places[lag & (size - 1)]] / size;
     }
   }
-  return correlation;
 }

@@ -38,10 +38,6 @@ export function binPlaces(size: number): Uint16Array {
   return planFor(size).places;
 }
 
-export function hannWindow(size: number): Float64Array {
-  return planFor(size).cos.map(cos => (1 - cos) / 2);
-}
-
 function radix2Pass({ re, im }: Complex, { cos, sin }: Plan): void {
   const half = re.length >> 1;
   for (let p = 0, q = half; p < half; p++, q++) {

@@ -1,7 +1,7 @@
 import type { Pacer } from '../pacer';
 import { examinePeak, type Candidate } from './candidate';
-import { correlateBands } from './correlateBands';
-import { findPeaks, type Peak } from './peaks';
+import type { Peak } from './peaks';
+import { scanLags } from './scanLags';
 import type { ClipSound, OnProgress, SyncResult } from './types';
 import { HOP_MS } from './units';
 import { decide } from './verdict';
@@ -40,10 +40,7 @@ export async function matchClips(
   onProgress: OnProgress = () => {},
 ): Promise<SyncResult> {
   if (Math.min(a.bands[0].length, b.bands[0].length) < MIN_FRAMES) return { kind: 'none' };
-  const correlation = await correlateBands(a.bands, b.bands, pacer, share =>
-    onProgress(CORRELATION_SHARE * share),
-  );
-  const peaks = await findPeaks(correlation, a, b, pacer);
+  const peaks = await scanLags(a, b, pacer, share => onProgress(CORRELATION_SHARE * share));
   const contenders = contendersOf(peaks, maxOffsetMs);
   const candidates: Candidate[] = [];
   for (const peak of contenders) {

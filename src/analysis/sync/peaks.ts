@@ -27,7 +27,7 @@ const MAX_PEAKS = 16;
 /** The median size of the scaled correlation when one clip is only noise. */
 const NOISE_MEDIAN = 0.8;
 const CHANCE_SAMPLES = 512;
-const STEP = 2048;
+const STEP = 1024;
 
 function keepHighest(peaks: Peak[]): void {
   peaks.sort((x, y) => y.height - x.height).splice(MAX_PEAKS);
@@ -66,12 +66,13 @@ function chanceFactor(correlation: Float32Array, a: BandEnvelopes, b: BandEnvelo
   })
     .filter(size => size > 0)
     .sort();
-  return Math.max(1, (sizes[sizes.length >> 1] ?? 0) / NOISE_MEDIAN);
+  return (sizes[sizes.length >> 1] ?? 0) / NOISE_MEDIAN;
 }
 
-/** The peaks of what `correlateBands` gave, at any lag, highest first. */
+/** The peaks at any lag, highest first. `bandShare` is the share of the bands that were summed. */
 export async function findPeaks(
   correlation: Float32Array,
+  bandShare: number,
   a: BandEnvelopes,
   b: BandEnvelopes,
   pacer: Pacer,
@@ -79,7 +80,7 @@ export async function findPeaks(
   const framesA = a.bands[0].length;
   const shorter = Math.min(framesA, b.bands[0].length);
   const minOverlap = Math.ceil(Math.min(MIN_OVERLAP, SHORT_CLIP_SHARE * shorter));
-  const chance = chanceFactor(correlation, a, b);
+  const chance = Math.max(Math.sqrt(bandShare), chanceFactor(correlation, a, b));
   const peaks: Peak[] = [];
   for (let index = minOverlap; index <= correlation.length - minOverlap; index++) {
     if (index % STEP === 0 && pacer.due()) await pacer.rest();
