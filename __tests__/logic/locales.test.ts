@@ -72,3 +72,10 @@ test('every key that the code asks for exists', () => {
 test('every key is used', () => {
   expect(keys.filter(key => !isUsed(key))).toEqual([]);
 });
+
+test('a control that the Chinese text quotes has that label', () => {
+  const labels = new Set(chinese.values());
+  const quoted = [...labels].flatMap(text => text.match(/(?<=「)[^」{]+(?=」)/g) ?? []);
+  expect(quoted.length).toBeGreaterThan(20);
+  expect(quoted.filter(label => !labels.has(label))).toEqual([]);
+});
