@@ -2,14 +2,14 @@ import { lerp } from '../geometry';
 import { longerSide, mapEdges, type Edges, type Transform } from './grid';
 
 // How fast each measure follows what is seen, per frame.
-const SPEED_RATE = 0.41;
-const WIDTH_RATE = 0.08;
-const SIZE_RATE = 0.05;
-const STATURE_RATE = 0.005;
+const SPEED_RATE = 0.3;
+const WIDTH_RATE = 0.12;
+const SIZE_RATE = 0.036;
+const STATURE_RATE = 0.0085;
 /** How fast the size returns to the stature, which keeps it from creeping after shadows. */
-const SIZE_RETURN = 0.01;
+const SIZE_RETURN = 0.017;
 /** A box wider than this share of the size is limbs, not body. */
-const MAX_WIDTH = 0.35;
+const MAX_WIDTH = 0.38;
 
 /** Where the dancer is, in cells. */
 export interface Body {

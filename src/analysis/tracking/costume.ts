@@ -5,13 +5,13 @@ import { bandOf, BODY_BANDS, Palette, type Swatch } from './palette';
 import { COLOUR_BINS } from './tones';
 
 /** Dancers bend and raise their arms, so a colour is expected away from its own height too. */
-const MIXING = 0.45;
+const MIXING = 0.31;
 /** The share of the colours that stays as first seen, so that mistakes cannot take over. */
-const ANCHOR = 0.7;
+const ANCHOR = 0.8;
 /** How fast the rest follows the dancer, per lesson. */
-const LEARNING_RATE = 0.06;
+const LEARNING_RATE = 0.037;
 /** Every cell of a trunk counts this much towards its likeness, on top of its evidence. */
-const BASE_WEIGHT = 0.1;
+const BASE_WEIGHT = 0.052;
 
 export class Costume {
   readonly first = new Palette(MIXING);

@@ -21,46 +21,46 @@ import { COLOUR_BINS, type Tones } from './tones';
 // Each explanation of a cell gives its colour a chance, and the evidence is the dancer's share.
 
 /** Most cells near the dancer are not the dancer. */
-const ROOM_ODDS = 3.1;
+const ROOM_ODDS = 4.1;
 /** For a colour that has never been seen on the dancer, or round them. */
-const NEW_ON_DANCER = 0.0016;
-const NEW_IN_ROOM = 0.00046;
+const NEW_ON_DANCER = 0.0017;
+const NEW_IN_ROOM = 0.00042;
 /** For the plate's own colour, for a shade of it on the floor, and for one that has long stood still. */
-const PLATE_CHANCE = 1.8;
-const SHADE_CHANCE = 0.045;
-const STILL_CHANCE = 0.0047;
+const PLATE_CHANCE = 1.3;
+const SHADE_CHANCE = 0.043;
+const STILL_CHANCE = 0.0023;
 /** How often a known cell is covered by somebody else. */
-const COVERED = 0.07;
-const COVERED_BY_BUSTLE = 0.1;
-const NOVEL_BUSTLE = 3;
-const FLOOR_SIZE = 0.7;
+const COVERED = 0.075;
+const COVERED_BY_BUSTLE = 0.12;
+const NOVEL_BUSTLE = 4.3;
+const FLOOR_SIZE = 0.73;
 /** How many times likelier a wholly still cell is to be the room. */
-const STILL_ODDS = 3.8;
+const STILL_ODDS = 3.6;
 /** Stillness says less while the dancer's own activity is under this, as in a held pose. */
-const LIVELY = 0.3;
+const LIVELY = 0.26;
 /** The floor starts this share of the box above its bottom. */
-const FLOOR_SHARE = 0.1;
+const FLOOR_SHARE = 0.086;
 /** A colour that fills this share of a band is half sure to be the costume's, not a stranger's. */
-const FAMILIAR = 0.0084;
+const FAMILIAR = 0.011;
 
-const ROOM_MIXING = 0.12;
+const ROOM_MIXING = 0.074;
 /** How fast the room's colours are replaced, per lesson. */
-const ROOM_RATE = 0.11;
+const ROOM_RATE = 0.1;
 
 // The guard keeps the dancer out of the plate. It is highest on the trunk, and where there is evidence.
-const GUARD_MARGIN = 1;
-const BOX_GUARD = 0.28;
-const TRUNK_GUARD = 0.85;
-const TRUNK_SPREAD = 0.056;
-const EVIDENCE_GUARD = 0.97;
-const NEIGHBOUR_GUARD = 0.83;
+const GUARD_MARGIN = 0.5;
+const BOX_GUARD = 0.23;
+const TRUNK_GUARD = 0.76;
+const TRUNK_SPREAD = 0.038;
+const EVIDENCE_GUARD = 0.98;
+const NEIGHBOUR_GUARD = 0.87;
 /** The guard covers this share of the height that a crouch has freed. */
-const CROUCH_GUARD = 0.56;
+const CROUCH_GUARD = 0.6;
 
 /** Half the trunk's width, as a share of the size. */
-const TRUNK = 0.125;
+const TRUNK = 0.095;
 /** Keeps colours that are rare on the dancer from counting towards the layout. */
-const LAYOUT_FLOOR = 0.011;
+const LAYOUT_FLOOR = 0.0069;
 
 export class Evidence {
   readonly plate = new Plate();

@@ -28,13 +28,13 @@ import type { Tones } from './tones';
 /** The clarity that it takes to stay on the dancer, to take them up again, and to learn from them. */
 const KEEP = 0.3;
 const REGAIN = 0.6;
-const TEACH = 0.6;
+const TEACH = 0.54;
 /** Presence swings more than likeness as a dancer moves, so it counts less, and only up to a point. */
-const PRESENCE_POWER = 0.7;
+const PRESENCE_POWER = 0.79;
 const MAX_PRESENCE = 1.3;
 /** How fast what is usual follows the sightings, per frame. */
-const PRESENCE_RATE = 0.064;
-const LIKENESS_RATE = 0.04;
+const PRESENCE_RATE = 0.037;
+const LIKENESS_RATE = 0.043;
 /** Keeps the ratios finite in a picture with nothing in it. */
 const MIN_USUAL = 0.02;
 /** The first frames set what is usual, and are taken on trust. */
@@ -43,11 +43,11 @@ export const FIRST_FRAMES = 5;
 const LESSON_FRAMES = 3;
 
 /** A drawn box is surest in its middle: the bell's width, as a share of the box's. */
-const SEED_SPREAD = 0.25;
+const SEED_SPREAD = 0.33;
 const SEED_ROUNDS = 3;
 
 /** A cell with less stillness than this (of 255) has changed in the last frame or two. */
-const JUST_MOVED = 40;
+const JUST_MOVED = 49;
 
 /** The grid moves when the dancer is this many cells off its middle, or this many times off its scale. */
 const SLACK_CELLS = 3;

@@ -7,20 +7,20 @@ import { account, advanceNeighbours, type Neighbour } from './neighbours';
 // Scores are in units of the dancer's usual presence.
 
 /** The blur that finds the trunk, as a share of the body's width. */
-const TRUNK_BLUR = 0.36;
+const TRUNK_BLUR = 0.29;
 /** Presence two blurs to either side counts against a place: a dancer is narrow. */
-const FLANK_COST = 0.15;
+const FLANK_COST = 0.22;
 /** What it costs to be off the expected place, per squared share of the size. */
-const STRAY_COST = 3.3;
+const STRAY_COST = 2.8;
 /** The share of their speed that a dancer is expected to keep. */
-const MOMENTUM = 0.6;
+const MOMENTUM = 0.57;
 /** How much further the dancer may be for each frame that they have been hidden. */
-const DOUBT_PER_FRAME = 0.3;
-const LIKENESS_WORTH = 3;
+const DOUBT_PER_FRAME = 0.31;
+const LIKENESS_WORTH = 2.3;
 /** Only places that score within this of the best are worth checking for likeness. */
 const CONTENDING = 0.8;
 /** The blur that tells people apart, as a share of the size, and the presence that makes one. */
-const PEAK_BLUR = 0.096;
+const PEAK_BLUR = 0.11;
 const PEAK_PRESENCE = 0.55;
 
 export interface Expectation {

@@ -6,15 +6,15 @@ import { clamp, lerp } from '../geometry';
 // Distances are shares of the dancer's size, and costs are in units of the dancer's usual presence.
 
 /** Nearer than this, two people make one peak. */
-const APART = 0.4;
+const APART = 0.45;
 /** What it costs a neighbour to be off their expected place, per squared distance. */
-const STRAY_COST = 10;
+const STRAY_COST = 12;
 /** What it costs for a neighbour to be in line with the dancer, and to have vanished. */
-const IN_LINE_COST = 0.5;
+const IN_LINE_COST = 0.56;
 const VANISHED_COST = 0.58;
-const DRIFT_RATE = 0.21;
+const DRIFT_RATE = 0.29;
 /** How far someone in line with the dancer can be off their axis. */
-const IN_LINE_SPREAD = 0.07;
+const IN_LINE_SPREAD = 0.16;
 /** After this many frames in line, how the two met says nothing about how they will part. */
 const IN_LINE_FRAMES = 24;
 

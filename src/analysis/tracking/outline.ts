@@ -8,25 +8,25 @@ import type { Silhouette } from './silhouette';
 import type { Stillness } from './stillness';
 
 /** A column, or a row, with this many cells of the silhouette is filled. */
-const FILLED_COLUMN = 2.1;
-const FILLED_ROW = 0.87;
+const FILLED_COLUMN = 2.4;
+const FILLED_ROW = 0.9;
 /** The log odds that a filled line adds, and that any line takes away. */
-const COLUMN_GAIN = 4.6;
-const COLUMN_COST = 1.6;
-const ROW_GAIN = 3.1;
-const ROW_COST = 1.1;
+const COLUMN_GAIN = 11;
+const COLUMN_COST = 2.1;
+const ROW_GAIN = 3.7;
+const ROW_COST = 0.75;
 /** How far an edge usually moves in a frame, as a share of the size. */
-const SIDE_SLACK = 0.096;
-const TOP_SLACK = 0.057;
-const FEET_SLACK = 0.055;
+const SIDE_SLACK = 0.081;
+const TOP_SLACK = 0.1;
+const FEET_SLACK = 0.038;
 /** How far the sides are expected to return to the usual width, and the top to the usual height. */
-const WIDTH_RETURN = 0.34;
-const HEIGHT_RETURN = 0.17;
+const WIDTH_RETURN = 0.51;
+const HEIGHT_RETURN = 0.15;
 /** The log odds of finding each band's colours where a box would put them. It keeps the height from drifting. */
-const LAYOUT_GAIN = 10;
+const LAYOUT_GAIN = 13;
 /** An edge moves inwards freely over cells this active; over still ones, by this share of the way. */
-const VACATED = 0.15;
-const STILL_SHRINK = 0.05;
+const VACATED = 0.078;
+const STILL_SHRINK = 0.083;
 /** The box reaches at least this many cells from the body's middle. */
 const MIN_REACH = 2;
 
@@ -42,17 +42,23 @@ interface EdgeSearch {
 
 /** The mean of the places where the edge could lie. */
 function findEdge({ lines, middle, direction, expected, slack, bonus }: EdgeSearch): number {
-  let [support, total, sum] = [0, 0, 0];
+  const odds: number[] = [];
+  let support = 0;
   const first = clamp(Math.round(middle + direction * MIN_REACH), 0, lines.length);
   for (let edge = first; edge >= 0 && edge <= lines.length; edge += direction) {
     // Limbs mostly stay and sometimes fly out, so the penalty has a sharp peak and wide shoulders.
     const off = ((edge - expected) / slack) ** 2;
-    const chance = Math.exp(support + (bonus?.(edge) ?? 0) - off / 9) / (1 + off / 3) ** 3;
-    total += chance;
-    sum += chance * edge;
+    odds.push(support + (bonus?.(edge) ?? 0) - off / 9 - 3 * Math.log1p(off / 3));
     support += lines[direction > 0 ? edge : edge - 1];
   }
-  return total > 0 ? sum / total : first;
+  const best = Math.max(...odds);
+  let [total, steps] = [0, 0];
+  for (let step = 0; step < odds.length; step++) {
+    const chance = Math.exp(odds[step] - best);
+    total += chance;
+    steps += chance * step;
+  }
+  return first + (direction * steps) / total;
 }
 
 function runningSumAt(sums: Float32Array, row: number): number {

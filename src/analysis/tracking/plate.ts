@@ -18,28 +18,28 @@ import { LEVEL, type Tones } from './tones';
 // A colour's distance from the plate is squared, and counted in spreads: what noise alone would do.
 
 /** Shadows change brightness more than colour, so it counts less. */
-const LUMA_WEIGHT = 0.33;
+const LUMA_WEIGHT = 0.35;
 /** A spread is this many squared levels, plus shares of the picture's squared noise and of the cell's squared edge. */
-const BASE_SPREAD = 12;
-const NOISE_SPREAD = 1.5;
-const EDGE_SPREAD = 0.009;
+const BASE_SPREAD = 25;
+const NOISE_SPREAD = 1.3;
+const EDGE_SPREAD = 0.004;
 /** Within this many spreads, a colour votes for the cell's colour; beyond, against. */
-const SAME_COLOUR = 2.1;
+const SAME_COLOUR = 1.3;
 /** Votes that a cell can hold, and so the frames that it takes to replace its colour. */
-const MAX_VOTES = 12;
+const MAX_VOTES = 13;
 /** A cell with this many votes is trusted by half. */
-const HALF_TRUST = 0.68;
+const HALF_TRUST = 0.72;
 /** How fast a settled cell follows slow changes, per frame. */
-const DRIFT_RATE = 0.09;
+const DRIFT_RATE = 0.082;
 /**
  * Trust never exceeds the cell's best vote to this power. A dancer who stands still then cannot be
  * voted into the room, however long they stand.
  */
-const OPENNESS_POWER = 2.4;
+const OPENNESS_POWER = 1.1;
 /** A shadow or a reflection darkens or lightens the floor by about these shares, and tints it by these levels. */
-const SHADE_DARKER = 0.32;
+const SHADE_DARKER = 0.42;
 const SHADE_LIGHTER = 0.09;
-const SHADE_TINT = 12;
+const SHADE_TINT = 19;
 
 /** Distances are kept in whole eighths of a spread. */
 const EIGHTHS = 8;
@@ -53,7 +53,7 @@ const MATCH = Uint16Array.from({ length: 256 }, (_, eighths) => {
  * levels it is looked at only every few frames, which saves most of the work.
  */
 export const PLAIN_MATCH = 128;
-const UNCHANGED_LEVELS = 4;
+const UNCHANGED_LEVELS = 8.1;
 const REFRESH_FRAMES = 4;
 const LANDMARK_TILE = 4;
 const EXPOSURE_TILE = 5;

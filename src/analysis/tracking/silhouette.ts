@@ -2,12 +2,12 @@ import type { Body } from './body';
 import { CELLS, cellsWithin, COLUMNS, ROWS, strip, type Edges } from './grid';
 
 /** A cell with more evidence than this can be part of the dancer. */
-const SOLID = 0.34;
+const SOLID = 0.29;
 /** The silhouette grows from within this share of the body's width of the axis. */
-const ROOT = 0.38;
+const ROOT = 0.46;
 /** No limb reaches further from the axis than this share of the size, or of the way to a neighbour. */
-const REACH = 0.66;
-const TOWARDS_NEIGHBOUR = 0.6;
+const REACH = 0.75;
+const TOWARDS_NEIGHBOUR = 0.67;
 
 export interface Silhouette {
   /** The evidence of the dancer's cells, and 0 elsewhere. */

@@ -6,9 +6,9 @@ import { regridLayers } from './regrid';
 import { LEVEL, type Tones } from './tones';
 
 /** How far a cell that holds its brightness moves towards being wholly still, per frame. */
-const SETTLING = 0.19;
+const SETTLING = 0.27;
 /** A step of brightness under this many levels is noise. */
-const QUIET_LEVELS = 7.9;
+const QUIET_LEVELS = 8.2;
 
 export class Stillness {
   /** 0 for a cell that has just changed, up to 255. */
