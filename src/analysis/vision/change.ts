@@ -8,7 +8,6 @@ export interface Marks {
   weights: number[];
 }
 
-const { abs } = Math;
 /** In fixed point, with 16 bits of fraction. */
 const ONE = 1 << 16;
 
@@ -41,6 +40,7 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
   for (let level = 0; level < 256; level++) exposed[level] = level * gain + 0.5;
   const marks: Marks = { indices: [], weights: [] };
   // Places in `to` are in fixed point, since an interpreter is far quicker with whole numbers.
+  // It is slow at calls too, so the loop spells out `Math.abs`.
   const stepU = Math.round(2 * scale * ONE);
   const stepV = Math.round(2 * turn * ONE);
   const least = Math.round(threshold);
@@ -64,9 +64,10 @@ export function movedEdges(from: Grey, to: Grey, motion: CameraMotion, threshold
       const by = b[j + w] - b[j - w];
       const edge = (ax > bx ? ax - bx : bx - ax) + (ay > by ? ay - by : by - ay);
       if (edge < sharp) continue;
-      const slope = (abs(ax) + abs(ay) + abs(bx) + abs(by)) / 4;
-      const excess =
-        abs(exposed[a[i]] - levelAt(b, w, u / ONE - 0.5, v / ONE - 0.5)) - slack * slope;
+      const slopeA = (ax < 0 ? -ax : ax) + (ay < 0 ? -ay : ay);
+      const slopeB = (bx < 0 ? -bx : bx) + (by < 0 ? -by : by);
+      const change = exposed[a[i]] - levelAt(b, w, u / ONE - 0.5, v / ONE - 0.5);
+      const excess = (change < 0 ? -change : change) - (slack * (slopeA + slopeB)) / 4;
       if (excess < threshold) continue;
       marks.indices.push(i);
       marks.weights.push(Math.min(excess / threshold, edge / sharp, MAX_WEIGHT));

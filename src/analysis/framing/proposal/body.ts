@@ -37,7 +37,7 @@ const LEG_EDGE = 0.5;
 /** Legs add at most this many times the height of what moved. */
 const MAX_LEGS = 2;
 /** In outline pixels that have moved in every frame. */
-const MIN_MASS = 12;
+const MIN_MASS = 8;
 /** With less of all the motion than this, a body is one of a crowd. */
 const MIN_MASS_SHARE = 0.12;
 /** In heights: the most and least that one person fills from head to foot, and their usual breadth. */
