@@ -10,7 +10,7 @@ import { withFrames } from '../services/decoder/withFrames';
 import { pacerFor } from '../services/pacing';
 import type { SmartCrop } from '../types/framing';
 import { PANES, type Pane } from '../types/session';
-import type { TrackSeed } from '../types/tracking';
+import type { TrackSeed, TrackTarget } from '../types/tracking';
 import { followedPanes, type Tracks } from './tracks';
 
 /** This near the start, tracking from the start catches up as fast as a second proposal would. */
@@ -35,45 +35,62 @@ export interface TrackDemand {
 
 interface Job {
   leadMs: number;
-  run(): Promise<void>;
+  run(signal: AbortSignal): Promise<void>;
 }
 
 export class TrackRunner {
-  private readonly stop = new AbortController();
-  private readonly pacer = pacerFor(this.stop.signal);
   /** By target, for the `redetect` that they were made with. */
   private trackers = new Map<string, Tracker>();
-  private readonly leadIns = new Set<Pane>();
+  /** The proposed targets that start mid-clip, and have nothing before them yet. */
+  private readonly leadIns = new Set<string>();
   private readonly unsubscribe: () => void;
   private demand: TrackDemand | null = null;
-  private busy = false;
+  private running: { premise: string; stop: AbortController } | null = null;
 
   constructor(private readonly tracks: Tracks) {
-    this.unsubscribe = tracks.store.subscribe(() => void this.work());
+    this.unsubscribe = tracks.store.subscribe(() => this.review());
   }
 
   update(demand: TrackDemand): void {
     if (demand.redetect !== this.demand?.redetect) this.trackers = new Map();
     this.demand = demand;
-    void this.work();
+    this.review();
   }
 
   close(): void {
     this.unsubscribe();
-    this.stop.abort();
+    this.demand = null;
+    this.running?.stop.abort();
+  }
+
+  private targetIds(): string[] {
+    const state = this.tracks.store.getState();
+    return PANES.flatMap(pane => state[pane].segments.map(({ target }) => target.id));
+  }
+
+  /** What a job was chosen under. A batch takes seconds, which a new box must not wait for. */
+  private premise(): string {
+    return [this.demand?.proposing, ...this.targetIds()].join();
+  }
+
+  private review(): void {
+    if (!this.running) void this.work();
+    else if (this.running.premise !== this.premise()) this.running.stop.abort();
   }
 
   private async work(): Promise<void> {
-    if (this.busy) return;
-    this.busy = true;
-    for (let job = this.nextJob(); job; job = this.nextJob()) await job.run();
-    this.busy = false;
+    for (let job = this.nextJob(); job; job = this.nextJob()) {
+      const inUse = this.targetIds();
+      for (const id of this.trackers.keys()) if (!inUse.includes(id)) this.trackers.delete(id);
+      this.running = { premise: this.premise(), stop: new AbortController() };
+      await job.run(this.running.stop.signal);
+    }
+    this.running = null;
   }
 
   private nextJob(): Job | undefined {
     const { demand } = this;
-    if (!demand?.wanted || this.stop.signal.aborted) return;
-    if (!this.tracks.store.getState().loaded) return;
+    if (!demand?.wanted || !this.tracks.store.getState().loaded) return;
     return PANES.flatMap(pane => this.jobsFor(pane, demand)).sort((a, b) => a.leadMs - b.leadMs)[0];
   }
 
@@ -87,7 +104,9 @@ export class TrackRunner {
 
     if (segments.length === 0) {
       if (!demand.proposing || proposal === 'unsure') return [];
-      return [{ leadMs: -Infinity, run: () => this.propose(pane, clip, crop, playheadMs) }];
+      return [
+        { leadMs: -Infinity, run: signal => this.propose(pane, clip, crop, playheadMs, signal) },
+      ];
     }
     if (!followedPanes(state, demand.maxTargets).includes(pane)) return [];
 
@@ -97,26 +116,33 @@ export class TrackRunner {
     if (batch) {
       jobs.push({
         leadMs: batch.leadMs,
-        run: () => this.track(batch, clip, crop, demand.redetect),
+        run: signal => this.track(batch, clip, crop, demand.redetect, signal),
       });
     }
-    if (this.leadIns.has(pane)) {
-      const needed = playheadMs < segments[0].target.startMs;
+    const first = segments[0].target;
+    if (demand.proposing && this.leadIns.has(first.id)) {
+      const needed = playheadMs < first.startMs;
       jobs.push({
         leadMs: needed ? 0 : LEAD_IN_AFTER_MS,
-        run: () => this.leadIn(pane, clip, crop),
+        run: signal => this.leadIn(first, clip, crop, signal),
       });
     }
     return jobs;
   }
 
-  /** A dancer who was lost before Pro came is searched for once. */
+  /** A dancer who was lost before Pro came is searched for. */
   private isOpen({ target, failed }: Segment, redetect: boolean): boolean {
     if (failed || target.status === 'done') return false;
-    return target.status !== 'lost' || (redetect && !this.trackers.has(target.id));
+    return target.status !== 'lost' || (redetect && this.trackers.get(target.id)?.state !== 'lost');
   }
 
-  private async track(batch: Batch, clip: Clip, crop: SmartCrop, redetect: boolean): Promise<void> {
+  private async track(
+    batch: Batch,
+    clip: Clip,
+    crop: SmartCrop,
+    redetect: boolean,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { id, pane } = batch.segment.target;
     const { trackers } = this;
     try {
@@ -130,20 +156,26 @@ export class TrackRunner {
         });
       trackers.set(id, tracker);
       const frames = await withFrames(clip.uri, reader =>
-        tracker.run(reader, batch.untilMs, this.pacer),
+        tracker.run(reader, batch.untilMs, pacerFor(signal)),
       );
-      if (this.stop.signal.aborted) return;
+      if (!this.demand) return;
       const status = tracker.state === 'tracking' && batch.last ? 'done' : tracker.state;
       if (status === 'done') trackers.delete(id);
       this.tracks.extend(pane, id, frames, status);
     } catch {
-      this.tracks.fail(pane, id);
+      // An interrupted tracker keeps its frames for its next batch.
+      if (!signal.aborted) this.tracks.fail(pane, id);
     }
   }
 
-  private findDancer(clip: Clip, crop: SmartCrop, atMs: number): Promise<TrackSeed | null> {
+  private findDancer(
+    clip: Clip,
+    crop: SmartCrop,
+    atMs: number,
+    signal: AbortSignal,
+  ): Promise<TrackSeed | null> {
     return withFrames(clip.uri, reader =>
-      proposeDancer(reader, clip, atMs, crop, this.pacer),
+      proposeDancer(reader, clip, atMs, crop, pacerFor(signal)),
     ).catch(() => null);
   }
 
@@ -152,24 +184,29 @@ export class TrackRunner {
     clip: Clip,
     crop: SmartCrop,
     playheadMs: number,
+    signal: AbortSignal,
   ): Promise<void> {
     this.tracks.setProposal(pane, 'finding');
     const latestMs = Math.min(playheadMs, clip.durationMs - PROPOSAL_ROOM_MS);
     const atMs = latestMs < NEAR_START_MS ? 0 : latestMs;
-    const seed = await this.findDancer(clip, crop, atMs);
-    // A box that the user drew meanwhile wins.
-    if (this.stop.signal.aborted || this.tracks.store.getState()[pane].proposal !== 'finding')
-      return;
-    if (seed) this.tracks.follow(pane, seed);
-    if (seed && atMs > 0) this.leadIns.add(pane);
+    const seed = await this.findDancer(clip, crop, atMs, signal);
+    if (signal.aborted) return this.tracks.setProposal(pane, 'none');
+    if (seed) {
+      const { id } = this.tracks.follow(pane, seed);
+      if (atMs > 0) this.leadIns.add(id);
+    }
     this.tracks.setProposal(pane, seed ? 'shown' : 'unsure');
   }
 
-  private async leadIn(pane: Pane, clip: Clip, crop: SmartCrop): Promise<void> {
-    this.leadIns.delete(pane);
-    const seed = await this.findDancer(clip, crop, 0);
-    const [first] = this.tracks.store.getState()[pane].segments;
-    if (this.stop.signal.aborted || !seed || !first || seed.tMs >= first.target.startMs) return;
-    this.tracks.follow(pane, seed, first.target.startMs);
+  private async leadIn(
+    first: TrackTarget,
+    clip: Clip,
+    crop: SmartCrop,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const seed = await this.findDancer(clip, crop, 0, signal);
+    if (signal.aborted) return;
+    this.leadIns.delete(first.id);
+    if (seed && seed.tMs < first.startMs) this.tracks.follow(first.pane, seed, first.startMs);
   }
 }

@@ -10,7 +10,7 @@ import {
 } from '../services/database/tracks';
 import { reportSaveFailure } from '../services/notify';
 import { PANES, type Pane } from '../types/session';
-import type { TrackFrame, TrackSeed, TrackStatus } from '../types/tracking';
+import type { TrackFrame, TrackSeed, TrackStatus, TrackTarget } from '../types/tracking';
 
 /** Where Smart Auto-Zoom stands in choosing a pane's dancer. */
 export type Proposal = 'none' | 'finding' | 'shown' | 'unsure';
@@ -29,7 +29,7 @@ export interface Tracks {
   store: StoreApi<TrackState>;
   load(): Promise<void>;
   /** Follows a box from its time on, in place of whatever lay between then and `untilMs`. */
-  follow(pane: Pane, seed: TrackSeed, untilMs?: number): void;
+  follow(pane: Pane, seed: TrackSeed, untilMs?: number): TrackTarget;
   /** Ignored when the target has been drawn over meanwhile. */
   extend(pane: Pane, targetId: string, frames: TrackFrame[], status: TrackStatus): void;
   fail(pane: Pane, targetId: string): void;
@@ -80,6 +80,7 @@ export function createTracks(sessionId: string): Tracks {
       };
       change(pane, { segments: withTarget(store.getState()[pane].segments, target, untilMs) });
       insertTarget(target, untilMs).catch(reportSaveFailure);
+      return target;
     },
     extend(pane, targetId, batch, status) {
       const { segments } = store.getState()[pane];

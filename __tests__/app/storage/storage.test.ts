@@ -151,6 +151,15 @@ test('a new take keeps all that belongs to A, and nothing of the old B', async (
   expect(await again.readTargets(compare.id)).toMatchObject([{ pane: 'A' }]);
 });
 
+test('picking a video again keeps the tracks of other sessions, unless it has been edited', async () => {
+  const { app, compare, tracks } = await storeEverything();
+  tracks.follow('A', { tMs: 0, box: BOX });
+  await app.createSession(picked('b'), null);
+  expect(await app.readTargets(compare.id)).toHaveLength(2);
+  await app.createSession({ ...picked('b'), ref: { ...picked('b').ref, durationMs: 9000 } }, null);
+  expect(await app.readTargets(compare.id)).toMatchObject([{ pane: 'A' }]);
+});
+
 test('redrawing keeps the earlier track, and drops the later one', async () => {
   const { app, compare, tracks } = await storeEverything();
   tracks.follow('B', { tMs: 1150, box: BOX });

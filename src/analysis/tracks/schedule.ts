@@ -28,7 +28,8 @@ export function nextBatch(
     const endMs = endOf(segments, index, durationMs);
     const frontierMs = frontierOf(segment);
     if (!isOpen(segment)) continue;
-    const behind = endMs < playheadMs;
+    // A box is drawn at the playhead, so the segment that it ends is already behind.
+    const behind = endMs <= playheadMs;
     const leadMs = behind ? durationMs + frontierMs : frontierMs - playheadMs;
     const untilMs = Math.min(
       endMs,

@@ -3,11 +3,17 @@ import type { SmartCrop } from '../../types/framing';
 import type { PickedVideo, VideoRef } from '../../types/media';
 import { getDatabase, transact } from './connection';
 
-/** Picking a video again keeps its smart crop, unless it has been edited since. */
+/** Picking a video again keeps its smart crop and every session's tracks, unless it has been edited since. */
 export async function putVideo(
   database: SQLiteDatabase,
   { ref, thumbnail }: PickedVideo,
 ): Promise<void> {
+  await database.runAsync(
+    `DELETE FROM track_targets WHERE EXISTS (
+       SELECT 1 FROM sessions JOIN videos ON asset_id = iif(pane = 'A', video_a, video_b)
+       WHERE sessions.id = session_id AND asset_id = ? AND (duration_ms, width, height) != (?, ?, ?))`,
+    [ref.assetId, ref.durationMs, ref.width, ref.height],
+  );
   await database.runAsync(
     `INSERT INTO videos (asset_id, uri, duration_ms, width, height, fps, has_audio, thumbnail)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)
