@@ -33,7 +33,11 @@ export function Toasts(): ReactNode {
         <Toast.Viewport
           portalToRoot={false}
           label={t('common.messages')}
-          offset={{ top: spacing.edge }}
+          offset={{
+            top: spacing.edge,
+            left: insets.left + spacing.edge,
+            right: insets.right + spacing.edge,
+          }}
           top={insets.top}
         >
           <Toast.List

@@ -5,6 +5,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { damping: 22, stiffness: 420, mass: 0.6 };
 
+/**
+ * For whatever is tapped over a picture. On Android a view with no background lets the gestures
+ * under it have the touch, and they cancel its press.
+ */
+export const TOUCH_SHIELD = { backgroundColor: '#00000001' };
+
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
   /** The accessible name. */
   label: string;
@@ -27,7 +33,7 @@ export function Touch({ label, style, sink = 0.07, disabled, ...props }: TouchPr
       aria-label={label}
       disabled={disabled}
       {...props}
-      style={[style, feedback]}
+      style={[TOUCH_SHIELD, style, feedback]}
       onPressIn={event => {
         pressed.set(withSpring(1, SPRING));
         props.onPressIn?.(event);

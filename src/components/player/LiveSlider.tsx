@@ -1,9 +1,10 @@
 import Slider from '@react-native-community/slider';
-import { useRef, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { clamp } from '../../analysis/geometry';
 import { colors, TOUCH } from '../../constants/theme';
+import { sliderFit } from '../../services/sliderFit';
 import { arrowKeys } from './arrowKeys';
 
 const THUMB = 18;
@@ -29,7 +30,11 @@ interface Props {
 /** The platform's slider takes the touches, under a track that the UI thread draws. */
 export function LiveSlider(props: Props): ReactNode {
   const { label, min, max, live, value, valueText, color, onStart, onSlide, onSet } = props;
-  const sliding = useRef(false);
+  /** Where a finger holds it. */
+  const held = useRef<number>(null);
+  const letGo = useEffectEvent(() => held.current !== null && onSet(held.current));
+  // A slider that leaves the screen under a finger never reports the end of its drag.
+  useLayoutEffect(() => () => void letGo(), []);
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: `${100 * clamp((live.get() - min) / (max - min), 0, 1)}%` as const }],
   }));
@@ -59,14 +64,18 @@ export function LiveSlider(props: Props): ReactNode {
           minimumValue={min}
           maximumValue={max}
           value={value}
-          style={styles.reach}
-          onSlidingStart={() => {
-            sliding.current = true;
+          {...sliderFit(max - min)}
+          onSlidingStart={at => {
+            held.current = at;
             onStart?.();
           }}
-          onValueChange={moved => (sliding.current ? onSlide(moved) : onSet(moved))}
+          onValueChange={moved => {
+            if (held.current === null) return onSet(moved);
+            held.current = moved;
+            onSlide(moved);
+          }}
           onSlidingComplete={moved => {
-            sliding.current = false;
+            held.current = null;
             onSet(moved);
           }}
         />
@@ -90,5 +99,4 @@ const styles = StyleSheet.create({
   },
   // iOS gives no touches to a view under 0.01.
   input: { ...StyleSheet.absoluteFill, opacity: 0.011 },
-  reach: { height: TOUCH },
 });

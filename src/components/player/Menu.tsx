@@ -9,7 +9,7 @@ import { layout } from '../../styles/layout.styles';
 import { AppText } from '../AppText';
 import { Glass } from '../Glass';
 import { Icon, type IconName } from '../Icon';
-import { Touch } from '../Touch';
+import { Touch, TOUCH_SHIELD } from '../Touch';
 
 export interface MenuItem {
   icon: IconName;
@@ -40,7 +40,7 @@ export function Menu({ items, onClose }: { items: MenuItem[]; onClose(): void })
       <Pressable
         role="button"
         aria-label={t('player.closeMenu')}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, TOUCH_SHIELD]}
         onPress={onClose}
       />
       <Glass frosted style={[styles.menu, margins]}>

@@ -24,10 +24,12 @@ interface Props {
 /** The time, the scrubber with its marks, and the duration. */
 export function Scrubber({ playback, durationMs, overlap, inMs, outMs }: Props): ReactNode {
   const { t } = useTranslation();
-  const { clock, transport } = playback;
+  const { clock, transport, playing } = playback;
   const dragging = useSharedValue(false);
-  const second = useUiValue(
-    useDerivedValue(() => (dragging.get() ? null : Math.floor(clock.get() / 1000))),
+  // iOS drags from the hidden thumb, so at rest that must lie exactly under the drawn one.
+  const grainMs = playing ? 1000 : 1;
+  const toldMs = useUiValue(
+    useDerivedValue(() => (dragging.get() ? null : grainMs * Math.floor(clock.get() / grainMs))),
     0,
   );
   const time = useDerivedValue(() => formatClock(clock.get(), true));
@@ -47,8 +49,8 @@ export function Scrubber({ playback, durationMs, overlap, inMs, outMs }: Props):
         min={0}
         max={Math.round(durationMs)}
         live={clock}
-        value={second * 1000}
-        valueText={formatClock(second * 1000)}
+        value={toldMs}
+        valueText={formatClock(toldMs)}
         color={colors.accent}
         onStart={() => {
           dragging.set(true);

@@ -28,7 +28,9 @@ export function adjustable(
   return {
     ...arrowKeys(step),
     accessible: true,
-    role: 'slider',
+    // iOS gives `role="slider"` no trait, and any `role` would override this.
+    role: undefined,
+    accessibilityRole: 'adjustable',
     'aria-valuemin': Math.round(value.min),
     'aria-valuemax': Math.round(value.max),
     'aria-valuenow': Math.round(value.now),
