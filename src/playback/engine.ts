@@ -32,6 +32,8 @@ export class Engine implements Transport {
   private reading: ClockReading;
   private movedAt = 0;
   private onLastFrame = false;
+  /** The players may be released by now, and a late command must not reach them. */
+  private closed = false;
   /** A rest that is waiting for the frame index. */
   private pendingRest: { ms: number; steps: number } | null = null;
   private timer?: ReturnType<typeof setTimeout>;
@@ -48,6 +50,7 @@ export class Engine implements Transport {
 
   /** Takes over the players. Returns the function that lets them go. */
   open(): () => void {
+    this.closed = false;
     const onLoad = () => this.realign();
     const onError = (pane: 'A' | 'B') => () => {
       this.pause();
@@ -66,6 +69,7 @@ export class Engine implements Transport {
       this.park('resting', positionMs);
       [this.a, this.b].forEach(deck => deck.reset());
       disconnects.forEach(disconnect => disconnect());
+      this.closed = true;
       this.options.onRest?.(positionMs);
     };
   }
@@ -92,7 +96,7 @@ export class Engine implements Transport {
   }
 
   play(): void {
-    if (this.playing) return;
+    if (this.playing || this.closed) return;
     this.setPlaying(true);
     if (this.phase === 'scrubbing') return;
     this.cue(this.onLastFrame ? this.startMs : this.positionMs());
@@ -111,13 +115,14 @@ export class Engine implements Transport {
   }
 
   seek(ms: number): void {
+    if (this.closed) return;
     if (this.phase === 'scrubbing') this.setScrubbing(false);
     if (this.playing) this.cue(ms);
     else this.rest(ms, 0);
   }
 
   beginScrub(): void {
-    if (this.phase === 'scrubbing') return;
+    if (this.phase === 'scrubbing' || this.closed) return;
     this.park('scrubbing', this.exactPositionMs());
     this.setScrubbing(true);
   }
@@ -132,6 +137,7 @@ export class Engine implements Transport {
   }
 
   step(direction: 1 | -1): void {
+    if (this.closed) return;
     const from = this.pendingRest ?? { ms: this.exactPositionMs(), steps: 0 };
     if (this.phase === 'scrubbing') this.setScrubbing(false);
     this.setPlaying(false);

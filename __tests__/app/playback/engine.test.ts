@@ -232,4 +232,17 @@ describe('loops and ends', () => {
     expect(onRest.mock.lastCall?.[0]).toBeCloseTo(3000, -1);
     expect(jest.getTimerCount()).toBe(0);
   });
+
+  it('ignores commands that arrive after it has closed', async () => {
+    const { a, engine, close, state } = await openRig();
+    close();
+    const before = { ...a.counts };
+    engine.seek(5000);
+    engine.step(1);
+    engine.beginScrub();
+    engine.scrub(7000);
+    engine.toggle();
+    await wait(1000);
+    expect([a.counts, state.playing]).toEqual([before, false]);
+  });
 });

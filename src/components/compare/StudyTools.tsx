@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transport } from '../../playback/types';
-import { updateSession } from '../../stores/sessions';
 import { bars } from '../../styles/PlayerBars.styles';
 import type { Session } from '../../types/session';
 import { Glass } from '../Glass';
-import { markIn, markOut } from '../player/loopMarks';
+import { LoopTools } from '../player/LoopTools';
 import { ToolButton } from '../player/ToolButton';
 import { useHoldToRepeat } from '../player/useHoldToRepeat';
 
@@ -18,7 +17,6 @@ export function StudyTools({
   transport: Transport;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, looping, loopInMs, loopOutMs } = session;
   return (
     <Glass style={bars.strip}>
       <ToolButton
@@ -31,28 +29,7 @@ export function StudyTools({
         label={t('compare.study.forward')}
         {...useHoldToRepeat(() => transport.step(1))}
       />
-      <ToolButton
-        icon="m:ray-start"
-        label={t('player.markIn')}
-        onPress={() => markIn(session, transport.positionMs())}
-      />
-      <ToolButton
-        icon="m:ray-end"
-        label={t('player.markOut')}
-        onPress={() => markOut(session, transport.positionMs())}
-      />
-      <ToolButton
-        icon="x"
-        label={t('compare.study.clear')}
-        disabled={loopInMs === null && loopOutMs === null}
-        onPress={() => updateSession(id, { loopInMs: null, loopOutMs: null })}
-      />
-      <ToolButton
-        icon="repeat"
-        label={t('player.loop')}
-        on={looping}
-        onPress={() => updateSession(id, { looping: !looping })}
-      />
+      <LoopTools session={session} transport={transport} />
     </Glass>
   );
 }

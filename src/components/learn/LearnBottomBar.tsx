@@ -11,7 +11,7 @@ import { useWideBars } from '../player/PlayerFrame';
 import { SpeedChips } from '../player/SpeedChips';
 import { ToolButton } from '../player/ToolButton';
 import { TransportRow } from '../player/TransportRow';
-import { LoopTools } from './LoopTools';
+import { LoopTools } from '../player/LoopTools';
 
 interface Props {
   session: Session;

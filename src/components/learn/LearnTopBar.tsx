@@ -14,7 +14,7 @@ import { Glass } from '../Glass';
 import { InfoButton } from '../InfoButton';
 import { useWideBars } from '../player/PlayerFrame';
 import { ToolButton } from '../player/ToolButton';
-import { LoopTools } from './LoopTools';
+import { LoopTools } from '../player/LoopTools';
 
 const INFO = [
   ['repeat', 'loop'],

@@ -27,7 +27,6 @@ export const compare = {
   study: {
     back: 'Step back',
     forward: 'Step forward',
-    clear: 'Clear',
   },
   tip: 'Tap Sync to line up the music. Tap the video to hide the controls.',
   info: {

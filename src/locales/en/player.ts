@@ -12,6 +12,7 @@ export const player = {
   zoomLimit: 'Pro zooms to {{zoom}}×',
   markIn: 'In',
   markOut: 'Out',
+  clearMarks: 'Clear',
   loop: 'Loop',
   loopTooShort: 'A loop needs at least {{seconds}} s between In and Out.',
   dancerSize: 'Dancer size in {{pane}}',

@@ -29,7 +29,6 @@ export const compare: typeof english = {
   study: {
     back: '上一帧',
     forward: '下一帧',
-    clear: '清除',
   },
   tip: '点「同步」对齐音乐，点画面可隐藏控件。',
   info: {

@@ -14,6 +14,7 @@ export const player: typeof english = {
   zoomLimit: 'Pro 可放大到 {{zoom}}×',
   markIn: '起点',
   markOut: '终点',
+  clearMarks: '清除',
   loop: '循环',
   loopTooShort: '循环的起点和终点至少要相隔 {{seconds}} 秒。',
   dancerSize: '{{pane}} 的舞者大小',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Transport } from '../../playback/types';
 import { updateSession } from '../../stores/sessions';
 import type { Session } from '../../types/session';
-import { markIn, markOut } from '../player/loopMarks';
-import { ToolButton } from '../player/ToolButton';
+import { markIn, markOut } from './loopMarks';
+import { ToolButton } from './ToolButton';
 
 interface Props {
   session: Session;
@@ -29,7 +29,7 @@ export function LoopTools({ session, transport }: Props): ReactNode {
       />
       <ToolButton
         icon="x"
-        label={t('compare.study.clear')}
+        label={t('player.clearMarks')}
         disabled={loopInMs === null && loopOutMs === null}
         onPress={() => updateSession(id, { loopInMs: null, loopOutMs: null })}
       />
