@@ -1,7 +1,7 @@
 import type { OnsetCurve } from './types';
 import { HOP_MS } from './units';
 
-/** Hiss alone moves the mean change by about 0.06 a frame. */
+/** Steady hiss alone makes rises of about this size. */
 const HISS = 0.05;
 /** Weaker rises are never drawn at full height, so that a quiet room looks quiet. */
 const MIN_FULL_RISE = 0.15;
