@@ -37,8 +37,8 @@ export function syncMessage(stage: SyncStage, offsetMs: number): string {
   }
 }
 
-/** A failed search may have been too narrow; any other only if it left part of a clip unheard. */
+/** A search without a match may have been too narrow; a match only if part of a clip went unheard. */
 export function offersWholeSearch(stage: SyncStage, longestMs: number): boolean {
   if (!('wide' in stage) || stage.wide) return false;
-  return stage.kind === 'none' || longestMs > SYNC_SPAN_MS;
+  return stage.kind !== 'match' || longestMs > SYNC_SPAN_MS;
 }
