@@ -32,18 +32,20 @@ export function drawnReader(video: VideoInfo, scene: Scene): DrawnReader {
   const frameMs = 1000 / video.fps;
   const frameCount = Math.max(1, Math.round(video.durationMs / frameMs));
   const work = { seeks: 0, decoded: 0, resampled: 0 };
+  const keyframeBefore = (ms: number) =>
+    Math.floor((Math.floor(Math.max(0, ms) / KEYFRAME_MS) * KEYFRAME_MS) / frameMs);
   let next = 0;
   let held: Paint | null = null;
   return {
     work,
     async seek(ms) {
       work.seeks++;
-      next = Math.floor((Math.floor(Math.max(0, ms) / KEYFRAME_MS) * KEYFRAME_MS) / frameMs);
+      next = keyframeBefore(ms);
     },
     async advance(minMs) {
       const index = Math.max(next, Math.ceil(minMs / frameMs - 1e-6));
       if (index >= frameCount) return null;
-      work.decoded += index + 1 - next;
+      work.decoded += index + 1 - Math.max(next, keyframeBefore(minMs));
       next = index + 1;
       held = scene(index * frameMs);
       return index * frameMs;

@@ -41,7 +41,10 @@ export interface Picture {
 export interface FrameReader {
   /** Jumps in either direction, so that the next `advance` starts from the keyframe before `ms`. */
   seek(ms: number): Promise<void>;
-  /** Decodes on to the first new frame at or after `minMs`, and holds it. Gives its time, or null at the end. */
+  /**
+   * Goes on to the first new frame at or after `minMs`, by way of a later keyframe where that saves
+   * decoding, and holds it. Gives its time, or null at the end.
+   */
   advance(minMs: number): Promise<number | null>;
   /** Resamples `rect` of the held frame, upright. Whatever lies outside the frame repeats its edge. */
   pixels(rect: Rect, w: number, h: number): Promise<Picture>;

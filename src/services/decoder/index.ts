@@ -58,6 +58,9 @@ function frameStream(uri: string, handle: number): FrameStream {
   };
 }
 
+/** Phones have few video decoders, and the two players hold one each. */
+export const ANALYSIS_DECODERS = 1;
+
 /** Decodes through the phone's own codecs. A uri is an address that `library.locate` gave. */
 export const decoder: VideoDecoder = {
   async probe(uri) {

@@ -66,6 +66,9 @@ async function thumbnail(uri: string, atMs: number): Promise<string> {
   }
 }
 
+/** One for each video, so that both smart crops are found at once. */
+export const ANALYSIS_DECODERS = 2;
+
 /** Decodes through WebCodecs. A uri is an address from `createAddress`. */
 export const decoder: VideoDecoder = {
   probe: uri => probe(uri).catch(throwMediaError),

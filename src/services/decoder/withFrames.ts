@@ -1,13 +1,12 @@
 import pLimit from 'p-limit';
 import type { FrameReader } from '../../types/media';
-import { decoder } from './index';
+import { ANALYSIS_DECODERS, decoder } from './index';
 
-// Phones have few video decoders, and the two players hold one each.
-const oneAtATime = pLimit(1);
+const inTurn = pLimit(ANALYSIS_DECODERS);
 
 /** Lends `work` a reader once earlier jobs have ended. Calling it again from `work` would deadlock. */
 export function withFrames<T>(uri: string, work: (reader: FrameReader) => Promise<T>): Promise<T> {
-  return oneAtATime(async () => {
+  return inTurn(async () => {
     const reader = await decoder.openFrames(uri);
     try {
       return await work(reader);

@@ -20,8 +20,6 @@ export const FINE_RATIO = 4;
 const MAX_MOMENTS = 40;
 /** Just under three frames at 30 fps. Over one frame, a slow limb moves too little to show. */
 const PAIR_GAP_MS = 95;
-/** Phones write a keyframe every second or two, so a shorter seek would decode frames again. */
-const SEEK_BEYOND_MS = 2500;
 
 /** A dancer who films alone is at the phone within this time of the clip's start and end. */
 export const AT_PHONE_WITHIN_MS = 2500;
@@ -41,13 +39,10 @@ export async function sampleClip(
   video: VideoInfo,
   pacer: Pacer,
 ): Promise<Moment[]> {
-  let heldMs = -Infinity;
   async function shoot(minMs: number): Promise<Shot | null> {
     if (pacer.due()) await pacer.rest();
-    if (minMs - heldMs > SEEK_BEYOND_MS) await reader.seek(minMs);
     const tMs = await reader.advance(minMs);
     if (tMs === null) return null;
-    heldMs = tMs;
     const coarse = await readGrey(reader, video, WHOLE_FRAME, COARSE_AREA);
     return {
       tMs,
@@ -59,6 +54,7 @@ export async function sampleClip(
   // The sound may outlast the picture by a frame or two.
   const endMs = Math.max(0, video.durationMs - (2 * 1000) / video.fps);
   const moments: Moment[] = [];
+  await reader.seek(0);
   for (const tMs of momentTimes(Math.max(0, endMs - PAIR_GAP_MS))) {
     const first = await shoot(tMs);
     const second = first && (await shoot(Math.min(first.tMs + PAIR_GAP_MS, endMs)));
