@@ -8,6 +8,8 @@ const SIZE_RATE = 0.036;
 const STATURE_RATE = 0.0085;
 /** How fast the size returns to the stature, which keeps it from creeping after shadows. */
 const SIZE_RETURN = 0.017;
+/** Raised arms make a box this many times the size. Any more, and the dancer has come nearer. */
+const MAX_STRETCH = 1.25;
 /** A box wider than this share of the size is limbs, not body. */
 const MAX_WIDTH = 0.38;
 
@@ -53,7 +55,7 @@ export function slideTo(body: Body, axis: number): Body {
  */
 export function advanceBody(body: Body, axis: number, box: Edges, haste: number): Body {
   const seen = lerp(body.size, longerSide(box), Math.max(haste, SIZE_RATE));
-  const size = lerp(seen, body.stature, SIZE_RETURN);
+  const size = Math.max(lerp(seen, body.stature, SIZE_RETURN), longerSide(box) / MAX_STRETCH);
   return {
     box,
     axis,

@@ -6,13 +6,13 @@ import {
   CELLS,
   cellsWithin,
   COLUMNS,
-  grow,
   ROWS,
   strip,
   type Edges,
   type Transform,
   type View,
 } from './grid';
+import { guardOf } from './guard';
 import { bandOf, BODY_BANDS, Palette } from './palette';
 import { PLAIN_MATCH, Plate } from './plate';
 import { Stillness } from './stillness';
@@ -29,33 +29,25 @@ const NEW_IN_ROOM = 0.00042;
 const PLATE_CHANCE = 1.3;
 const SHADE_CHANCE = 0.043;
 const STILL_CHANCE = 0.0023;
-/** How often a known cell is covered by somebody else. */
+/** How often a known cell is covered by somebody else: at least, and per unit of bustle. */
 const COVERED = 0.075;
 const COVERED_BY_BUSTLE = 0.12;
-const NOVEL_BUSTLE = 4.3;
-const FLOOR_SIZE = 0.73;
+/** In a bustle, a new colour is more likely a stranger's: how fast its chance on the dancer falls. */
+const NEW_BY_BUSTLE = 4.3;
 /** How many times likelier a wholly still cell is to be the room. */
 const STILL_ODDS = 3.6;
 /** Stillness says less while the dancer's own activity is under this, as in a held pose. */
 const LIVELY = 0.26;
 /** The floor starts this share of the box above its bottom. */
 const FLOOR_SHARE = 0.086;
+/** A short box may have lost the legs, so the floor moves down by this share of what it lacks. */
+const FLOOR_DROP = 0.73;
 /** A colour that fills this share of a band is half sure to be the costume's, not a stranger's. */
 const FAMILIAR = 0.011;
 
 const ROOM_MIXING = 0.074;
 /** How fast the room's colours are replaced, per lesson. */
 const ROOM_RATE = 0.1;
-
-// The guard keeps the dancer out of the plate. It is highest on the trunk, and where there is evidence.
-const GUARD_MARGIN = 0.5;
-const BOX_GUARD = 0.23;
-const TRUNK_GUARD = 0.76;
-const TRUNK_SPREAD = 0.038;
-const EVIDENCE_GUARD = 0.98;
-const NEIGHBOUR_GUARD = 0.87;
-/** The guard covers this share of the height that a crouch has freed. */
-const CROUCH_GUARD = 0.6;
 
 /** Half the trunk's width, as a share of the size. */
 const TRUNK = 0.095;
@@ -71,11 +63,12 @@ export class Evidence {
   readonly presence = new Float32Array(COLUMNS);
   /** The share of the room that the plate fails to explain: other people, mostly. */
   private bustle = 0;
+  /** From `weigh`: how much the dancer is moving, 0–1. */
+  private lively = 1;
   private readonly room = new Palette(ROOM_MIXING);
   private readonly bins = new Uint16Array(CELLS);
   /** The chance of each cell's colour if it is not the dancer. */
   private readonly otherwise = new Float32Array(CELLS);
-  private readonly guard = new Float32Array(CELLS);
   /** The palettes' answers by bin, and the band that each was looked up for. */
   private readonly onDancer = new Float32Array(COLOUR_BINS);
   private readonly inRoom = new Float32Array(COLOUR_BINS);
@@ -103,12 +96,15 @@ export class Evidence {
     } = view;
     const { binY, binU, binV } = this.tones;
     const stillness = this.stillness.cells;
-    const lively = Math.min(1, this.stillness.activity(cellsWithin(box, area)) / LIVELY);
+    const lively = (this.lively = Math.min(
+      1,
+      this.stillness.activity(cellsWithin(box, area)) / LIVELY,
+    ));
     const stillChance = (lively * STILL_CHANCE) / (255 * 255);
     const stillOdds = (lively * STILL_ODDS) / 255;
     const uncovered = (1 - Math.min(1, COVERED + COVERED_BY_BUSTLE * this.bustle)) / 255;
     const plateChance = PLATE_CHANCE / 255;
-    const novel = NEW_ON_DANCER / (1 + NOVEL_BUSTLE * this.bustle);
+    const novel = NEW_ON_DANCER / (1 + NEW_BY_BUSTLE * this.bustle);
     const height = box.bottom - box.top;
     cells.fill(0);
     presence.fill(0);
@@ -117,7 +113,7 @@ export class Evidence {
       const band = bandOf(row, box);
       const onBody = band > 0 && band <= BODY_BANDS;
       const onFloor =
-        row >= box.bottom - FLOOR_SHARE * height + FLOOR_SIZE * Math.max(0, size - height);
+        row >= box.bottom - FLOOR_SHARE * height + FLOOR_DROP * Math.max(0, size - height);
       const start = row * COLUMNS;
       for (let i = start + area.left, end = start + area.right; i < end; i++) {
         if (match[i] >= PLAIN_MATCH) continue;
@@ -185,46 +181,22 @@ export class Evidence {
 
   /** Takes everything outside `box` as the room's colours. */
   meetRoom({ picture, area }: View, box: Edges): void {
-    const inside = cellsWithin(box, area);
+    const { left, top, right, bottom } = cellsWithin(box, area);
     const weights = new Float32Array(CELLS).fill(1);
-    for (let row = inside.top; row < inside.bottom; row++) {
-      weights.fill(0, row * COLUMNS + inside.left, row * COLUMNS + inside.right);
-    }
+    for (let row = top; row < bottom; row++)
+      weights.fill(0, row * COLUMNS + left, row * COLUMNS + right);
     this.room.learn({ picture, tones: this.tones, weights, area, box }, 1);
   }
 
-  /** After `weigh`. `neighbours` are the axes of others who look like the dancer. */
-  learnPlate(view: View, body: Body, neighbours: number[]): void {
-    const { guard, cells } = this;
-    const { box, axis, size, width } = body;
-    const crouch = Math.max(0, size - (box.bottom - box.top));
-    const near = cellsWithin(
-      grow(box, GUARD_MARGIN, GUARD_MARGIN + CROUCH_GUARD * crouch),
-      view.area,
-    );
-    guard.fill(0);
-    for (let x = near.left; x < near.right; x++) {
-      const off = (x + 0.5 - axis) / (TRUNK_SPREAD * size);
-      const free = (1 - BOX_GUARD) * (1 - TRUNK_GUARD * Math.exp((-off * off) / 2));
-      for (let i = near.top * COLUMNS + x, end = near.bottom * COLUMNS; i < end; i += COLUMNS) {
-        const clear = 1 - cells[i];
-        guard[i] = 1 - free * (1 - EVIDENCE_GUARD * (1 - clear * clear * clear));
-      }
-    }
-    for (const neighbour of neighbours) {
-      const on = cellsWithin(strip(box, neighbour, width / 2), view.area);
-      for (let row = on.top; row < on.bottom; row++) {
-        for (let i = row * COLUMNS + on.left, end = row * COLUMNS + on.right; i < end; i++) {
-          if (guard[i] === 0) guard[i] = NEIGHBOUR_GUARD * cells[i];
-        }
-      }
-    }
+  /** After `weigh`. `neighbours` are the axes of lookalikes. Gives the guard that it used. */
+  learnPlate(view: View, body: Body, neighbours: number[]): Float32Array {
+    const guard = guardOf(this.cells, { body, lively: this.lively, neighbours }, view.area);
     this.plate.learn(view, this.tones, guard);
+    return guard;
   }
 
-  /** After `learnPlate`. What moves counts double, since the plate cannot explain it. */
-  learnRoom({ picture, area }: View, box: Edges): void {
-    const { guard } = this;
+  /** Learns from every other cell. What moves counts double, since the plate cannot explain it. */
+  learnRoom({ picture, area }: View, box: Edges, guard: Float32Array): void {
     const { trust, match } = this.plate;
     const weights = new Float32Array(CELLS);
     let [known, unexplained] = [1, 0];

@@ -18,7 +18,7 @@ import {
   type View,
 } from './grid';
 import { locate, type Sighting } from './locate';
-import type { Neighbour } from './neighbours';
+import { axesOf, type Neighbour } from './neighbours';
 import { fitBox, holdStillEdges } from './outline';
 import { cutOut } from './silhouette';
 import type { Tones } from './tones';
@@ -35,10 +35,14 @@ const MAX_PRESENCE = 1.3;
 /** How fast what is usual follows the sightings, per frame. */
 const PRESENCE_RATE = 0.037;
 const LIKENESS_RATE = 0.043;
+/** Stands in until the first sighting. */
+const FIRST_PRESENCE = 0.5;
 /** Keeps the ratios finite in a picture with nothing in it. */
 const MIN_USUAL = 0.02;
 /** The first frames set what is usual, and are taken on trust. */
 export const FIRST_FRAMES = 5;
+/** How fast a guessed size stops chasing the box. */
+const HASTE_DECAY = 1.5;
 /** Colours change slowly, and are learned on one frame in this many. */
 const LESSON_FRAMES = 3;
 
@@ -125,22 +129,25 @@ export class Follower {
 
     const { axis } = sighting;
     this.neighbours = sighting.neighbours;
-    const beside = this.neighbours
-      .filter(({ inLine }) => inLine === 0)
-      .map(({ offset }) => axis + offset * body.size);
     const moved = slideTo(body, axis);
+    const beside = axesOf(this.neighbours, moved);
     const silhouette = cutOut(evidence.cells, moved, beside, view.area);
     const fitted = fitBox(silhouette, evidence.layout(view, moved), moved);
     const box = holdStillEdges(fitted, body.box, evidence.stillness, view.area);
     this.seenFrames++;
-    const haste = this.sizeIsGuess ? 1 / (1 + this.seenFrames / 2) ** 1.5 : 0;
-    this.body = advanceBody(this.hiddenFrames > 0 ? moved : body, axis, box, haste);
+    const haste = this.sizeIsGuess ? (1 + this.seenFrames / 2) ** -HASTE_DECAY : 0;
+    this.body = advanceBody(
+      this.hiddenFrames > 0 || sighting.switched ? moved : body,
+      axis,
+      box,
+      haste,
+    );
     this.hiddenFrames = 0;
 
     this.expect(sighting, 1 / this.seenFrames);
-    evidence.learnPlate(view, this.body, beside);
+    const guard = evidence.learnPlate(view, this.body, beside);
     const turn = this.seenFrames % LESSON_FRAMES;
-    if (turn === 0) evidence.learnRoom(view, box);
+    if (turn === 0) evidence.learnRoom(view, box, guard);
     if (turn === 1 && this.seenFrames > FIRST_FRAMES && clarity > TEACH)
       this.costume.learn({
         picture: view.picture,
@@ -188,7 +195,7 @@ export class Follower {
     this.body = bodyIn(box);
     this.neighbours = [];
     this.hiddenFrames = this.seenFrames = 0;
-    this.usualPresence = 0.5;
+    this.usualPresence = FIRST_PRESENCE;
     this.tones.expose(exposure);
     this.evidence.stillness.cells.fill(0);
     this.evidence.look(view, exposure.noise);
@@ -196,10 +203,11 @@ export class Follower {
   }
 
   private settle(view: View) {
+    this.expect(this.sight(view), 1);
     const sighting = this.sight(view);
     this.body = { ...this.body, axis: sighting.axis };
-    this.expect(sighting, 1);
-    this.evidence.learnPlate(view, this.body, []);
+    this.neighbours = sighting.neighbours;
+    this.evidence.learnPlate(view, this.body, axesOf(this.neighbours, this.body));
   }
 
   private sight(view: View): Sighting {

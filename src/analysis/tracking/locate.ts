@@ -1,5 +1,6 @@
 // Finds the dancer's axis. Dancers travel along the floor, so one dimension is enough.
 
+import { lerp } from '../geometry';
 import type { Body } from './body';
 import { COLUMNS } from './grid';
 import { account, advanceNeighbours, type Neighbour } from './neighbours';
@@ -12,16 +13,23 @@ const TRUNK_BLUR = 0.29;
 const FLANK_COST = 0.22;
 /** What it costs to be off the expected place, per squared share of the size. */
 const STRAY_COST = 2.8;
+/** Nobody dashes much further than this share of their size in a frame, so the cost soars there. */
+const MAX_STRAY = 0.35;
 /** The share of their speed that a dancer is expected to keep. */
 const MOMENTUM = 0.57;
 /** How much further the dancer may be for each frame that they have been hidden. */
 const DOUBT_PER_FRAME = 0.31;
-const LIKENESS_WORTH = 2.3;
+const LIKENESS_WORTH = 2.5;
 /** Only places that score within this of the best are worth checking for likeness. */
 const CONTENDING = 0.8;
-/** The blur that tells people apart, as a share of the size, and the presence that makes one. */
+/** The blur that tells people apart, as a share of the size. */
 const PEAK_BLUR = 0.11;
-const PEAK_PRESENCE = 0.55;
+/** The presence that it takes to be noticed as a neighbour, and to stay one. */
+const NEW_PRESENCE = 0.35;
+const KNOWN_PRESENCE = 0.25;
+/** A neighbour whose lead in likeness passes this is the dancer: a crossing has gone wrong. */
+const SWITCH_LEAD = 0.07;
+const LEAD_RATE = 0.15;
 
 export interface Expectation {
   body: Body;
@@ -35,6 +43,8 @@ export interface Sighting {
   presence: number;
   likeness: number;
   neighbours: Neighbour[];
+  /** Whether the last frames followed the wrong person. */
+  switched: boolean;
 }
 
 /** The profile's bell-weighted mean round each border between columns. */
@@ -75,16 +85,19 @@ export function locate(
   const trunk = blur(presence, sigma);
   const flank = Math.round(2 * sigma);
   const expected = body.axis + MOMENTUM * body.speed;
-  const crowd = {
-    peaks: peaksOf(blur(presence, PEAK_BLUR * size), PEAK_PRESENCE * usualPresence),
-    size,
-    expected,
-  };
+  const people = blur(presence, PEAK_BLUR * size);
+  const peaks = peaksOf(people, KNOWN_PRESENCE * usualPresence);
+  const highPeaks = peaks.filter(x => people[x] >= NEW_PRESENCE * usualPresence);
+  const crowd = { peaks, highPeaks, size, expected };
   const reach = size * (1 + DOUBT_PER_FRAME * hiddenFrames);
   const scores = trunk.map((here, x) => {
     const beside = ((trunk[x - flank] ?? 0) + (trunk[x + flank] ?? 0)) / 2;
+    const stray = ((x - expected) / reach) ** 2;
+    if (stray > 4 * MAX_STRAY * MAX_STRAY) return -Infinity;
     const score =
-      (here - FLANK_COST * beside) / usualPresence - STRAY_COST * ((x - expected) / reach) ** 2;
+      (here - FLANK_COST * beside) / usualPresence -
+      STRAY_COST * stray -
+      (stray / MAX_STRAY ** 2) ** 2;
     return neighbours.reduce((left, neighbour) => left - account(neighbour, x, crowd).cost, score);
   });
   const { axis, likeness } = peaksOf(scores, Math.max(...scores) - CONTENDING)
@@ -92,10 +105,17 @@ export function locate(
     .reduce((a, b) =>
       scores[b.axis] - scores[a.axis] > LIKENESS_WORTH * (a.likeness - b.likeness) ? b : a,
     );
-  return {
-    axis,
-    presence: trunk[axis],
-    likeness,
-    neighbours: advanceNeighbours(neighbours, axis, crowd),
-  };
+  const next = advanceNeighbours(neighbours, axis, crowd);
+  for (const neighbour of next.filter(({ inLine }) => inLine === 0)) {
+    const at = Math.round(axis + neighbour.offset * size);
+    const theirs = likenessAt(at);
+    neighbour.lead = lerp(
+      neighbour.lead,
+      (theirs - likeness) / (theirs + likeness || 1),
+      LEAD_RATE,
+    );
+    if (neighbour.lead > SWITCH_LEAD)
+      return { axis: at, presence: trunk[at], likeness: theirs, neighbours: [], switched: true };
+  }
+  return { axis, presence: trunk[axis], likeness, neighbours: next, switched: false };
 }

@@ -2,6 +2,7 @@
 // one of them accounts for is not the dancer, and two who meet are expected to pass each other.
 
 import { clamp, lerp } from '../geometry';
+import type { Body } from './body';
 
 // Distances are shares of the dancer's size, and costs are in units of the dancer's usual presence.
 
@@ -24,13 +25,22 @@ export interface Neighbour {
   drift: number;
   /** Frames for which the two have stood one behind the other. */
   inLine: number;
+  /** By what share they have of late looked more like the dancer than whoever is being followed. */
+  lead: number;
 }
 
 /** One frame's peaks of presence, with the dancer's size and expected axis, all in cells. */
 export interface Crowd {
   peaks: number[];
+  /** Those that are high enough to be somebody new. */
+  highPeaks: number[];
   size: number;
   expected: number;
+}
+
+/** The axes of those who stand beside the dancer, in cells. */
+export function axesOf(neighbours: Neighbour[], { axis, size }: Body): number[] {
+  return neighbours.filter(({ inLine }) => inLine === 0).map(({ offset }) => axis + offset * size);
 }
 
 /** The cheapest account of a neighbour if the dancer is on `axis`: at a peak, on that axis, or gone. */
@@ -51,7 +61,7 @@ export function account(
   return best;
 }
 
-/** The neighbours a frame later, with the dancer on `axis`. Every spare peak becomes a new one. */
+/** The neighbours a frame later, with the dancer on `axis`. Every spare high peak becomes a new one. */
 export function advanceNeighbours(known: Neighbour[], axis: number, crowd: Crowd): Neighbour[] {
   const next: Neighbour[] = [];
   const isFree = (offset: number) =>
@@ -64,21 +74,22 @@ export function advanceNeighbours(known: Neighbour[], axis: number, crowd: Crowd
     const seen = (at - axis) / crowd.size;
     if (isFree(seen)) {
       next.push({
+        ...neighbour,
         offset: seen,
         drift: inLine > 0 ? drift : lerp(drift, seen - offset, DRIFT_RATE),
         inLine: 0,
       });
     } else if (at === axis && inLine < IN_LINE_FRAMES && next.every(other => other.inLine === 0)) {
       next.push({
+        ...neighbour,
         offset: clamp(offset + drift, -IN_LINE_SPREAD, IN_LINE_SPREAD),
-        drift,
         inLine: inLine + 1,
       });
     }
   }
-  for (const peak of crowd.peaks) {
+  for (const peak of crowd.highPeaks) {
     const offset = (peak - axis) / crowd.size;
-    if (isFree(offset)) next.push({ offset, drift: 0, inLine: 0 });
+    if (isFree(offset)) next.push({ offset, drift: 0, inLine: 0, lead: 0 });
   }
   return next;
 }

@@ -2,13 +2,24 @@
 // followed twice: once to uncover the room, and again, from the same pictures, for the boxes.
 
 import { travel } from './alignment';
-import { COLUMNS, compose, IDENTITY, invert, ROWS, type Edges, type Transform } from './grid';
+import {
+  BODY_CELLS,
+  COLUMNS,
+  compose,
+  IDENTITY,
+  invert,
+  ROWS,
+  type Edges,
+  type Transform,
+} from './grid';
 import type { Shot, Take } from './shot';
 
 /** Short enough to fit in the first stretch that the app asks for. */
 const OPENING_MS = 2500;
 /** Once the grid has moved this many cells, the dancer has left the first box, and it is about to scroll off. */
 const MAX_TRAVEL_CELLS = 22;
+/** The grid keeps its scale during the opening, which so has to end if the dancer grows this many times. */
+const MAX_GROWTH = 1.2;
 
 interface Step {
   tMs: number;
@@ -38,8 +49,11 @@ export class Rehearsal {
     const toOld = this.shot.recentre(false);
     this.steps.push({ tMs, take, toOld });
     this.toFirst = compose(this.toFirst, toOld ?? IDENTITY);
+    const outgrown = this.shot.follower.body.size > MAX_GROWTH * BODY_CELLS;
     return (
-      tMs - this.startMs >= OPENING_MS || travel(this.toFirst, COLUMNS, ROWS) > MAX_TRAVEL_CELLS
+      outgrown ||
+      tMs - this.startMs >= OPENING_MS ||
+      travel(this.toFirst, COLUMNS, ROWS) > MAX_TRAVEL_CELLS
     );
   }
 

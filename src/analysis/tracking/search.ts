@@ -22,6 +22,8 @@ const MOVED_LEVELS = 20;
 /** The share of a dancer's box that moves in a frame, and how much a motionless one still counts. */
 const MOVING_SHARE = 0.15;
 const MOTIONLESS = 0.3;
+/** A small box can match by chance, so a score grows with the height to this power. */
+const SIZE_POWER = 0.3;
 const CANDIDATES = 3;
 
 /** Sums of a map of 0–255 over boxes, in constant time. */
@@ -136,7 +138,6 @@ function scan(
       const score = (filled - clutter) * Math.min(1, MOTIONLESS + moving / MOVING_SHARE);
       if (score > best) [best, bestTop] = [score, top];
     }
-    // A small box can match by chance, so a large one counts for more.
     if (best > 0)
       found.push({
         box: {
@@ -150,7 +151,6 @@ function scan(
   }
   return found;
 }
-const SIZE_POWER = 0.3;
 
 export interface Search {
   thumbnail: Picture;
