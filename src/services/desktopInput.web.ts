@@ -23,6 +23,8 @@ export function useKeys(actions: KeyActions): void {
     if (!action || event.ctrlKey || event.metaKey || event.altKey || belongsToTarget(event)) return;
     event.preventDefault();
     event.stopPropagation();
+    // A key would put a focus ring on the button that was last clicked.
+    if (!tabbed && event.target instanceof HTMLElement) event.target.blur();
     action();
   });
   useEffect(() => {
