@@ -12,7 +12,8 @@ import { Rehearsal } from './rehearsal';
 import { Shot } from './shot';
 
 /** Someone who passes in front is gone within this time, and searching sooner would only find lookalikes. */
-const PATIENCE_MS = 600;
+const PATIENCE_MS = 1000;
+const LONG_ABSENCE_MS = 2500;
 /** Searches pause for this share of the time lost, and at most this long, to keep a long absence cheap. */
 const BACK_OFF = 0.25;
 const MIN_PAUSE_MS = 150;
@@ -142,7 +143,11 @@ export class Pursuit {
     const lostMs = tMs - this.lastSeen.tMs;
     const pauseMs = clamp(BACK_OFF * lostMs, MIN_PAUSE_MS, MAX_PAUSE_MS);
     if (cut || ((afterCut || lostMs >= PATIENCE_MS) && tMs - this.searchedMs >= pauseMs)) {
-      const loss = { shot, box: this.lastSeen.box, afterCut };
+      const loss = {
+        shot,
+        box: this.lastSeen.box,
+        unbounded: afterCut || lostMs >= LONG_ABSENCE_MS,
+      };
       // Many cuts only drop a pause, and leave the dancer where they were.
       const boxes = afterCut ? [loss.box] : [];
       if (this.options.redetect) boxes.push(...(await searchPicture(loss, frame, pacer)));

@@ -9,53 +9,52 @@ import type { Lens } from './lens';
 import { findCandidates } from './search';
 import type { Shot } from './shot';
 
-/** The share of their usual likeness that the dancer must show: a cut changes the light, too. */
-const LIKENESS_AFTER_CUT = 0.65;
-const LIKENESS_AFTER_LOSS = 0.8;
+/** The share of their usual likeness that the dancer must show. */
+const LIKENESS_UNBOUNDED = 0.68;
+const LIKENESS = 0.8;
 /** A candidate's first box is rough, so this share of that likeness earns a trial. */
 const FIRST_GLANCE = 0.85;
 /** How many times larger or smaller the dancer can come back. */
-const RESIZE_AFTER_CUT = 3;
-const RESIZE_AFTER_LOSS = 1.5;
+const RESIZE_UNBOUNDED = 4;
+const RESIZE = 1.5;
 /** Among dancers in one costume, the nearest to the last place wins: likeness per picture's length. */
 const DISTANCE_COST = 0.15;
-/** The share of a candidate that must move, on average, so that a dark pillar is no dancer in black. */
-const MIN_LIVELINESS = 0.08;
+/** The share of a candidate that must move, in all frames but one, so that a dark pillar is no dancer in black. */
+const MIN_LIVELINESS = 0.15;
 
 export interface Loss {
   /** The shot in which the dancer was last seen. */
   shot: Shot;
   /** Where, in the video's pixels. */
   box: Edges;
-  /** Whether the video has cut since. */
-  afterCut: boolean;
+  /** After a cut or a long absence, the dancer can be anywhere, and in another light. */
+  unbounded: boolean;
 }
 
 /** Boxes, in the video's pixels, that may hold the dancer. */
 export async function searchPicture(
-  { shot, afterCut }: Loss,
+  { shot, unbounded }: Loss,
   { lens, thumbnail, move }: { lens: Lens; thumbnail: Picture; move: CameraMove },
   pacer: Pacer,
 ): Promise<Edges[]> {
   const { tones, costume, body } = shot.follower;
   const height = (body.size * shot.take.grid.scale) / lens.thumbnailToVideo.scale;
-  const resize = afterCut ? RESIZE_AFTER_CUT : RESIZE_AFTER_LOSS;
+  const resize = unbounded ? RESIZE_UNBOUNDED : RESIZE;
   const heights = { minHeight: height / resize, maxHeight: height * resize };
   const found = await findCandidates({ thumbnail, move, tones, costume, ...heights }, pacer);
   return found.map(box => mapEdges(lens.thumbnailToVideo, box));
 }
 
 /** The candidate's likeness as a share of what the dancer must show. */
-function likenessOf(candidate: Shot, { shot, afterCut }: Loss): number {
-  const needed =
-    shot.follower.usualLikeness * (afterCut ? LIKENESS_AFTER_CUT : LIKENESS_AFTER_LOSS);
+function likenessOf(candidate: Shot, { shot, unbounded }: Loss): number {
+  const needed = shot.follower.usualLikeness * (unbounded ? LIKENESS_UNBOUNDED : LIKENESS);
   return candidate.follower.usualLikeness / needed;
 }
 
 /** Follows the likeliest candidate for a few frames, before believing in them. */
 export class Trial {
   private frames = 0;
-  private liveliness = 0;
+  private livelyFrames = 0;
 
   private constructor(
     readonly shot: Shot,
@@ -86,12 +85,12 @@ export class Trial {
   /** Follows the candidate into the held frame. `motion` is the camera's, in the video's pixels. */
   async step(reader: FrameReader, motion: Transform): Promise<'open' | 'passed' | 'failed'> {
     const { shot } = this;
-    shot.recentre(true);
+    shot.recentre(false);
     await shot.read(reader, motion);
     shot.step();
-    this.liveliness += shot.follower.liveliness / FIRST_FRAMES;
+    if (shot.follower.liveliness >= MIN_LIVELINESS) this.livelyFrames++;
     if (++this.frames < FIRST_FRAMES) return 'open';
-    return likenessOf(shot, this.loss) >= 1 && this.liveliness >= MIN_LIVELINESS
+    return likenessOf(shot, this.loss) >= 1 && this.livelyFrames >= FIRST_FRAMES - 1
       ? 'passed'
       : 'failed';
   }
