@@ -53,6 +53,8 @@ const ROOM_RATE = 0.1;
 const TRUNK = 0.095;
 /** Keeps colours that are rare on the dancer from counting towards the layout. */
 const LAYOUT_FLOOR = 0.0069;
+/** A band's colours are sought this many bands from where they were. */
+const LAYOUT_REACH = 2;
 
 export class Evidence {
   readonly plate = new Plate();
@@ -162,14 +164,16 @@ export class Evidence {
       area,
     );
     const { cells, bins, otherwise } = this;
+    const { first } = this.costume;
+    const bands = Uint8Array.from({ length: ROWS }, (_, row) => bandOf(row, body.box));
     return Array.from({ length: BODY_BANDS }, (_, n) => {
       const sums = new Float32Array(ROWS + 1);
       for (let row = 0; row < ROWS; row++) {
         let sum = 0;
-        if (row >= top && row < bottom && Math.abs(bandOf(row, body.box) - n - 1) <= 2) {
+        if (row >= top && row < bottom && Math.abs(bands[row] - n - 1) <= LAYOUT_REACH) {
           for (let i = row * COLUMNS + left, end = row * COLUMNS + right; i < end; i++) {
             if (cells[i] === 0) continue;
-            const worn = this.costume.first.share(n + 1, bins[i]);
+            const worn = first.share(n + 1, bins[i]);
             sum += worn / (worn + otherwise[i] + LAYOUT_FLOOR);
           }
         }

@@ -40,7 +40,7 @@ const lumaOf = ({ w, h, y }: Picture): Luma => ({ w, h, values: y });
 
 export class Pursuit {
   private rehearsal: Rehearsal | null;
-  private replay: Generator<number, void> | null = null;
+  private replay: Generator<number | null, void> | null = null;
   /** A candidate on trial, and the reports that stand if they pass. */
   private trial: Trial | null = null;
   private held: Report[] = [];
@@ -80,6 +80,7 @@ export class Pursuit {
     const motion = compose(lens.thumbnailToVideo, compose(move.motion, toThumbnail));
     if (move.cut) this.afterCut = this.cutUnreported = true;
     if (this.cutUnreported) await this.flush(pacer);
+    if (pacer.due()) await pacer.rest();
 
     if (!this.afterCut) {
       await this.shot.read(reader, motion);
@@ -102,7 +103,7 @@ export class Pursuit {
       if (pacer.due()) await pacer.rest();
       const { done, value: tMs } = this.replay.next();
       if (done) this.replay = null;
-      else this.report(tMs, this.shot.step());
+      else if (tMs !== null) this.report(tMs, this.shot.step());
     }
     this.endTrial(false);
   }

@@ -57,12 +57,17 @@ export class Rehearsal {
     );
   }
 
-  /** Starts again with the room known. Each time it yields, the shot holds the frame of that time. */
-  *replay(): Generator<number, void> {
+  /**
+   * Starts again with the room known. When it yields a time, the shot holds that frame and waits for
+   * its step. Null is only a chance to rest.
+   */
+  *replay(): Generator<number | null, void> {
     const { shot, first } = this;
     shot.regrid(invert(this.toFirst));
     shot.take = first;
+    yield null;
     shot.follower.meet(first.view, first.exposure, this.firstBox);
+    yield null;
     for (const { tMs, take, toOld } of this.steps) {
       shot.take = take;
       yield tMs;
