@@ -105,7 +105,7 @@ export function locate(
     .reduce((a, b) =>
       scores[b.axis] - scores[a.axis] > LIKENESS_WORTH * (a.likeness - b.likeness) ? b : a,
     );
-  const next = advanceNeighbours(neighbours, axis, crowd);
+  const { next, swapped } = advanceNeighbours(neighbours, axis, crowd);
   for (const neighbour of next.filter(({ inLine }) => inLine === 0)) {
     const at = Math.round(axis + neighbour.offset * size);
     const theirs = likenessAt(at);
@@ -114,7 +114,7 @@ export function locate(
       (theirs - likeness) / (theirs + likeness || 1),
       LEAD_RATE,
     );
-    if (neighbour.lead > SWITCH_LEAD)
+    if (neighbour === swapped || neighbour.lead > SWITCH_LEAD)
       return { axis: at, presence: trunk[at], likeness: theirs, neighbours: [], switched: true };
   }
   return { axis, presence: trunk[axis], likeness, neighbours: next, switched: false };
