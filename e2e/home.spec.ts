@@ -36,7 +36,6 @@ test('a session is listed with thumbnails, renamed by a long press and deleted b
   await expect(button(page, 'Save')).toBeDisabled();
   await page.getByRole('textbox', { name: 'Name' }).fill(title);
   await button(page, 'Save').click();
-  await page.waitForTimeout(700);
   await page.reload();
   await expect(row(page)).toContainText(title);
 

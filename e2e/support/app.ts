@@ -58,8 +58,6 @@ export async function startCompare(page: Page, a?: string, b?: string) {
 
 /** Restarts the app and opens its most recent session. */
 export async function reopen(page: Page) {
-  // A change is stored a moment after it shows.
-  await page.waitForTimeout(700);
   await page.reload();
   await page.getByTestId('session-row').first().click();
   await videosReady(page);

@@ -8,3 +8,8 @@ export async function claimStorage(): Promise<boolean> {
 export function restart(): void {
   void reloadAppAsync();
 }
+
+/** A phone lets the app finish a write when it is closed, so nothing has to be handed over. */
+export function handOverOnClose(_unwritten: () => unknown[]): string | null {
+  return null;
+}

@@ -1,5 +1,6 @@
 /** Long enough for a page that is being reloaded to let go. */
-const HANDOVER_MS = 2000;
+const RELEASE_MS = 2000;
+const HANDOVER_KEY = 'unwritten-sessions';
 
 let claim: Promise<boolean> | undefined;
 
@@ -7,7 +8,7 @@ let claim: Promise<boolean> | undefined;
 export function claimStorage(): Promise<boolean> {
   claim ??= new Promise(resolve => {
     navigator.locks
-      .request('dance-compare', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+      .request('dance-compare', { signal: AbortSignal.timeout(RELEASE_MS) }, () => {
         resolve(true);
         return new Promise<never>(() => undefined);
       })
@@ -18,4 +19,17 @@ export function claimStorage(): Promise<boolean> {
 
 export function restart(): void {
   location.reload();
+}
+
+/**
+ * A closing page cannot wait for the database, so it leaves what is `unwritten` for the next one.
+ * Gives what the last page left, as JSON.
+ */
+export function handOverOnClose(unwritten: () => unknown[]): string | null {
+  addEventListener('pagehide', () =>
+    localStorage.setItem(HANDOVER_KEY, JSON.stringify(unwritten())),
+  );
+  const left = localStorage.getItem(HANDOVER_KEY);
+  localStorage.removeItem(HANDOVER_KEY);
+  return left;
 }

@@ -12,6 +12,7 @@ import {
   writeSession,
   writeSessionVideo,
 } from '../services/database/sessions';
+import { handOverOnClose } from '../services/instance';
 import { library } from '../services/library';
 import { reportSaveFailure } from '../services/notify';
 import type { PickedVideo, VideoInfo } from '../types/media';
@@ -49,9 +50,20 @@ function dropUnusedCopies(): Promise<void> {
   return library.dropUnused(inUse.map(video => video.assetId)).catch(() => undefined);
 }
 
+const handedOver = v.fallback(
+  v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.array(v.object({ id: v.string(), title: v.string(), ...playerState.entries })),
+  ),
+  [],
+);
+
 export async function loadSessions(): Promise<void> {
   const sessions = await readSessions();
   useSessions.setState(Object.fromEntries(sessions.map(session => [session.id, session])), true);
+  const left = handOverOnClose(() => allSessions().filter(({ id }) => unsaved.has(id)));
+  for (const { id, ...changes } of v.parse(handedOver, left)) updateSession(id, changes);
   void dropUnusedCopies();
 }
 

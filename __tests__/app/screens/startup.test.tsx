@@ -6,6 +6,7 @@ import { disk } from '../../support/realSqlite';
 
 jest.mock('../../../src/services/instance', () => ({
   claimStorage: async () => true,
+  handOverOnClose: () => null,
   restart: jest.fn(),
 }));
 
