@@ -1,4 +1,4 @@
-// Keeps a session's tracks ahead of the playhead, one batch and one decoder at a time.
+// Keeps the tracks of some panes ahead of the playhead, one batch and one decoder at a time.
 
 import { proposeDancer } from '../analysis/framing/proposal';
 import { clamp } from '../analysis/geometry';
@@ -9,7 +9,7 @@ import type { Clip } from '../playback/types';
 import { withFrames } from '../services/decoder/withFrames';
 import { pacerFor } from '../services/pacing';
 import type { SmartCrop } from '../types/framing';
-import { PANES, type Pane } from '../types/session';
+import type { Pane } from '../types/session';
 import type { TrackSeed, TrackTarget } from '../types/tracking';
 import { followedPanes, type Tracks } from './tracks';
 
@@ -47,7 +47,10 @@ export class TrackRunner {
   private demand: TrackDemand | null = null;
   private running: { premise: string; stop: AbortController } | null = null;
 
-  constructor(private readonly tracks: Tracks) {
+  constructor(
+    private readonly tracks: Tracks,
+    private readonly panes: readonly Pane[],
+  ) {
     this.unsubscribe = tracks.store.subscribe(() => this.review());
   }
 
@@ -65,7 +68,7 @@ export class TrackRunner {
 
   private targetIds(): string[] {
     const state = this.tracks.store.getState();
-    return PANES.flatMap(pane => state[pane].segments.map(({ target }) => target.id));
+    return this.panes.flatMap(pane => state[pane].segments.map(({ target }) => target.id));
   }
 
   /** What a job was chosen under. A batch takes seconds, which a new box must not wait for. */
@@ -91,7 +94,9 @@ export class TrackRunner {
   private nextJob(): Job | undefined {
     const { demand } = this;
     if (!demand?.wanted || !this.tracks.store.getState().loaded) return;
-    return PANES.flatMap(pane => this.jobsFor(pane, demand)).sort((a, b) => a.leadMs - b.leadMs)[0];
+    return this.panes
+      .flatMap(pane => this.jobsFor(pane, demand))
+      .sort((a, b) => a.leadMs - b.leadMs)[0];
   }
 
   private jobsFor(pane: Pane, demand: TrackDemand): Job[] {

@@ -72,7 +72,7 @@ beforeEach(async () => {
       ]),
   }));
   tracks = createTracks('session');
-  runner = new TrackRunner(tracks);
+  runner = new TrackRunner(tracks, ['A', 'B']);
   await tracks.load();
   demand();
 });

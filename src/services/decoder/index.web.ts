@@ -66,7 +66,7 @@ async function thumbnail(uri: string, atMs: number): Promise<string> {
   }
 }
 
-/** One for each video, so that both smart crops are found at once. */
+/** One for each video, so that both are cropped and tracked at once. */
 export const ANALYSIS_DECODERS = 2;
 
 /** Decodes through WebCodecs. A uri is an address from `createAddress`. */
