@@ -93,12 +93,15 @@ describe('Auto-Zoom', () => {
     expect(dance(8).h / view(8).h).toBeCloseTo(0.4);
   });
 
-  it('does not jump when someone passes close to the lens', () => {
-    const dance = (s: number) => (during(s, 8, 10) ? null : standing(s < 8 ? 0.4 : 0.55));
-    const view = film(cutAt(cutAt(track(0, 16, dance), 8), 10));
-    expect(largestStep(view, 16)).toBeLessThan(0.01);
-    expect(holds(view(10), standing(0.55))).toBe(true);
-  });
+  it.each([[[8, 10]], [[10]]])(
+    'does not jump when a passer-by covers the lens: cuts at %j',
+    cuts => {
+      const dance = (s: number) => (during(s, 8, 10) ? null : standing(s < 8 ? 0.4 : 0.55));
+      const view = film(cuts.reduce((frames, s) => cutAt(frames, s), track(0, 16, dance)));
+      expect(largestStep(view, 16)).toBeLessThan(0.01);
+      expect(holds(view(10), standing(0.55))).toBe(true);
+    },
+  );
 
   it('cuts to the resting view when the new shot has no dancer', () => {
     const view = film(

@@ -65,16 +65,16 @@ function cutTime(frames: readonly TrackFrame[], index: number): number {
 
 /**
  * Not every cut needs a new framing. The dancer may come back just where they were, as after a
- * flash; or the picture may cut away and back without them, as when someone passes close to the
- * lens. Gives the time up to which cuts are such interruptions, from the one at `index`.
+ * flash; or the picture may change again while they are out of sight, as when someone who covered the
+ * lens moves on. Gives the time up to which cuts are such interruptions, from the one at `index`.
  */
 function interruptionEnd(frames: readonly TrackFrame[], index: number, last: TrackFrame): number {
   let endMs = -Infinity;
   for (let i = index; i < frames.length && frames[i].tMs - last.tMs <= BRIDGED_GAP_MS; i++) {
     const { tMs, box, cut } = frames[i];
-    // Cuts on neighbouring frames are one transition.
-    const cutsAgain = cut && tMs - frames[index].tMs > FRAME_GAP_MS;
-    if (cutsAgain && frames[i - 1].confidence < LOST_CONFIDENCE) endMs = tMs;
+    // Cuts on the two frames after the last sight of the dancer are one transition.
+    const cutsBack = cut && tMs - last.tMs > 2 * FRAME_GAP_MS;
+    if (cutsBack && frames[i - 1].confidence < LOST_CONFIDENCE) endMs = tMs;
     if (!isTrusted(frames, i)) continue;
     if (overlapRatio(box, last.box) < SAME_PLACE_OVERLAP) break;
     endMs = Math.max(endMs, frames[index].tMs);
