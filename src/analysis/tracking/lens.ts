@@ -29,7 +29,7 @@ export class Lens {
   private readonly thumbnailEdges: Edges;
 
   constructor(
-    private readonly video: VideoShape,
+    readonly video: VideoShape,
     private readonly picture: Rect,
   ) {
     this.limits = toPixels(picture, video);

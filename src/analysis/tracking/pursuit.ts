@@ -92,7 +92,7 @@ export class Pursuit {
       if (this.stepShot(tMs)) return;
       if (pacer.due()) await pacer.rest();
     }
-    if (this.trial) await this.continueTrial(this.trial, reader, tMs, motion);
+    if (this.trial) await this.continueTrial(this.trial, reader, tMs, motion, pacer);
     else await this.seek(reader, tMs, { lens, thumbnail, move }, pacer);
   }
 
@@ -160,12 +160,24 @@ export class Pursuit {
     else this.deliver({ tMs, seen: null, cut });
   }
 
-  private async continueTrial(trial: Trial, reader: FrameReader, tMs: number, motion: Transform) {
+  private async continueTrial(
+    trial: Trial,
+    reader: FrameReader,
+    tMs: number,
+    motion: Transform,
+    pacer: Pacer,
+  ) {
     const verdict = await trial.step(reader, motion);
+    const winner = verdict === 'passed' ? await trial.winner(reader, pacer) : null;
     this.held.push({ tMs, seen: { box: trial.shot.box, clarity: 1 }, cut: false });
     this.searchedMs = tMs;
-    if (verdict === 'passed') {
-      this.shot = trial.shot;
+    if (winner) {
+      // The trial's own boxes missed the same part of the dancer.
+      const { top, bottom } = winner.box;
+      for (const { seen } of winner === trial.shot ? [] : this.held) {
+        if (seen) seen.box = { ...seen.box, top, bottom };
+      }
+      this.shot = winner;
       this.afterCut = false;
     }
     if (verdict !== 'open') this.endTrial(verdict === 'passed');

@@ -6,6 +6,7 @@ import type { CameraMove } from './camera';
 import { FIRST_FRAMES } from './follower';
 import { longerSide, mapEdges, type Edges, type Transform } from './grid';
 import type { Lens } from './lens';
+import { Measure } from './measure';
 import { findCandidates } from './search';
 import type { Shot } from './shot';
 
@@ -59,6 +60,8 @@ export class Trial {
   private constructor(
     readonly shot: Shot,
     private readonly loss: Loss,
+    /** Null where the dancer's size is known. */
+    private readonly measure: Measure | null,
   ) {}
 
   /** Null if none of the boxes on the held frame is worth a trial. */
@@ -79,7 +82,19 @@ export class Trial {
       const score = likeness - (DISTANCE_COST * distance) / longerSide(shot.lens.limits);
       if (likeness >= FIRST_GLANCE && score > bestScore) [best, bestScore] = [shot, score];
     }
-    return best && new Trial(best, loss);
+    if (!best) return null;
+    const measure = loss.unbounded ? new Measure(best.lens, best.box) : null;
+    await measure?.see(reader);
+    return new Trial(best, loss, measure);
+  }
+
+  /** Once it has passed: the shot to go on with, on the whole of the dancer in the held frame. */
+  async winner(reader: FrameReader, pacer: Pacer): Promise<Shot> {
+    const box = await this.measure?.heighten(this.shot.box, pacer);
+    if (!box) return this.shot;
+    if (pacer.due()) await pacer.rest();
+    const whole = await this.loss.shot.audition(reader, box);
+    return likenessOf(whole, this.loss) >= FIRST_GLANCE ? whole : this.shot;
   }
 
   /** Follows the candidate into the held frame. `motion` is the camera's, in the video's pixels. */
@@ -87,6 +102,7 @@ export class Trial {
     const { shot } = this;
     shot.recentre(false);
     await shot.read(reader, motion);
+    await this.measure?.see(reader);
     shot.step();
     if (shot.follower.liveliness >= MIN_LIVELINESS) this.livelyFrames++;
     if (++this.frames < FIRST_FRAMES) return 'open';
