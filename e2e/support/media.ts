@@ -1,23 +1,21 @@
-// Test clips, made with ffmpeg from the built-in sample and its song, once for each checkout.
+// Test clips, made with ffmpeg from the built-in sample and its song.
 
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SAMPLE_RATE, soundtrack } from '../../scripts/scene/music';
 
-const FOLDER = '.cache/e2e-media';
+const FOLDER = `test-results/media-${process.pid}`;
 export const REFERENCE_FILE = 'src/assets/sample/reference.mp4';
 export const TAKE_FILE = 'src/assets/sample/take.mp4';
 const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p';
 
-/** Parallel workers may both make a clip, so each writes its own and then moves it into place. */
+/** Each worker has its own copy, as a browser cannot read a picked file that has been written again. */
 function cached(name: string, write: (path: string) => void) {
   const path = join(FOLDER, name);
   if (!existsSync(path)) {
-    const own = join(FOLDER, `${process.pid}-${name}`);
     mkdirSync(FOLDER, { recursive: true });
-    write(own);
-    renameSync(own, path);
+    write(path);
   }
   return path;
 }
