@@ -15,6 +15,7 @@ import { clips, REFERENCE_FILE } from './support/media';
 import {
   drawRoundDancer,
   holds,
+  litAreaIn,
   paneBox,
   sampleDancer,
   smartCropReady,
@@ -66,6 +67,13 @@ test('acceptance 8: the box follows the dancer, and Focus shows only the dancer'
   await expect.poll(() => zoomOf(page, 'B')).toBe(3);
   const focused = await lookAt(page, 'B', 9000);
   expect(holds(focused.pane, focused.dancer)).toBe(true);
+  const crop = await settledBox(page.getByTestId('focus-crop-B'));
+  expect(holds(crop, focused.dancer)).toBe(true);
+  const lit = await litAreaIn(page, 'B');
+  expect(lit).toBeGreaterThan(0.8 * crop.width * crop.height);
+  expect(lit).toBeLessThan(
+    Math.min(1.1 * crop.width * crop.height, 0.5 * focused.pane.width * focused.pane.height),
+  );
   expect(Math.abs(centreOf(focused.dancer).x - centreOf(focused.pane).x)).toBeLessThan(
     focused.pane.width / 5,
   );

@@ -64,8 +64,8 @@ export async function tapPicture(page: Page, pane: Pane) {
   await page.touchscreen.tap(x, y);
 }
 
-/** Finds the take's magenta top in a screenshot: its middle, in window points, and its area. */
-export async function takeTopIn(page: Page, pane: Pane) {
+/** Finds the pixels of a pane's screenshot that pass a test: their middle, in window points, and area. */
+async function findIn(page: Page, pane: Pane, matches: typeof isTakeTop) {
   const clip = await paneBox(page, pane);
   const image = await loadImage(await page.screenshot({ clip }));
   const context = createCanvas(image.width, image.height).getContext('2d');
@@ -73,13 +73,18 @@ export async function takeTopIn(page: Page, pane: Pane) {
   const { data } = context.getImageData(0, 0, image.width, image.height);
   const sum = { x: 0, y: 0, area: 0 };
   for (let i = 0; i < data.length / 4; i++) {
-    if (!isTakeTop(data[4 * i], data[4 * i + 1], data[4 * i + 2])) continue;
+    if (!matches(data[4 * i], data[4 * i + 1], data[4 * i + 2])) continue;
     sum.x += i % image.width;
     sum.y += Math.floor(i / image.width);
     sum.area++;
   }
   return { x: clip.x + sum.x / sum.area, y: clip.y + sum.y / sum.area, area: sum.area };
 }
+
+export const takeTopIn = (page: Page, pane: Pane) => findIn(page, pane, isTakeTop);
+
+export const litAreaIn = async (page: Page, pane: Pane) =>
+  (await findIn(page, pane, (...levels) => Math.max(...levels) > 60)).area;
 
 /** Waits until both smart crops have eased in. */
 export async function smartCropReady(page: Page) {

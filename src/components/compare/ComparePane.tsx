@@ -11,6 +11,7 @@ import type { Rect } from '../../types/geometry';
 import type { Pane, Session } from '../../types/session';
 import { usePaneFraming } from '../player/usePaneFraming';
 import { VideoPane } from '../player/VideoPane';
+import { FocusMask } from './FocusMask';
 import { TrackBox } from './TrackBox';
 import { TrackStatus } from './TrackStatus';
 import type { CompareView } from './useCompareView';
@@ -78,6 +79,8 @@ export function ComparePane(props: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [proposal, tracks, pane]);
 
+  // In Ghost, one pane's mask would hide the other's dancer.
+  const masked = mode === 'focus' && !view.ghost;
   const draft = useSharedValue<Rect | null>(null);
   const asksForBox = autoZoom && (proposal !== 'none' || standing === 'lost');
   const drawing = {
@@ -111,16 +114,20 @@ export function ComparePane(props: Props): ReactNode {
       }}
       drawing={mode === 'track' || asksForBox ? drawing : undefined}
       marks={paneView =>
-        inUse && (
-          <TrackBox
-            pane={pane}
-            track={track}
-            clock={clock}
-            view={paneView}
-            mirrored={mirrored}
-            draft={draft}
-            shown={mode === 'track' || (asksForBox && props.controlsVisible)}
-          />
+        masked ? (
+          <FocusMask pane={pane} track={track} clock={clock} view={paneView} />
+        ) : (
+          inUse && (
+            <TrackBox
+              pane={pane}
+              track={track}
+              clock={clock}
+              view={paneView}
+              mirrored={mirrored}
+              draft={draft}
+              shown={mode === 'track' || (asksForBox && props.controlsVisible)}
+            />
+          )
         )
       }
       status={inUse && <TrackStatus pane={pane} track={track} mode={mode} autoZoom={autoZoom} />}

@@ -112,5 +112,5 @@ export function TopBar({ session, view, sync, noAudio, onMenu }: Props): ReactNo
 const styles = StyleSheet.create({
   wideModes: { flex: 2 },
   wideTools: { flex: 3.2 },
-  tool: { flexBasis: 0, paddingHorizontal: 2 },
+  tool: { flexBasis: 0, marginHorizontal: 1, paddingHorizontal: 2 },
 });

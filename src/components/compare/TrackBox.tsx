@@ -7,18 +7,15 @@ import Animated, {
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
-import { frameToPane } from '../../analysis/framing/view';
-import { rectBetween } from '../../analysis/geometry';
 import { boxAt, framesAround } from '../../analysis/tracks/playhead';
 import { colors, paneTints } from '../../constants/theme';
 import type { Rect } from '../../types/geometry';
 import type { Pane } from '../../types/session';
+import { placeBox } from './placeBox';
 import type { PaneTrackView } from './usePaneTrack';
 
 /** Half of a flash. Three a second is the most that is safe. */
 const FLASH_MS = 350;
-/** The box is placed in per cent of the pane, so that it stays on the dancer while the pane resizes. */
-const PER_CENT = { w: 100, h: 100 };
 
 interface Props {
   pane: Pane;
@@ -51,17 +48,10 @@ export function TrackBox({ pane, track, clock, view, mirrored, draft, shown }: P
     const drawing = draft.get();
     const box = drawing ?? (shown && known ? boxAt(near, tMs) : null);
     if (!box) return { display: 'none' };
-    const { x, y, w, h } = rectBetween(
-      frameToPane(box, view.get(), PER_CENT, mirrored),
-      frameToPane({ x: box.x + box.w, y: box.y + box.h }, view.get(), PER_CENT, mirrored),
-    );
     const flashing = standing === 'lost' && !drawing;
     return {
       display: 'flex',
-      left: `${x}%`,
-      top: `${y}%`,
-      width: `${w}%`,
-      height: `${h}%`,
+      ...placeBox(box, view.get(), mirrored),
       opacity: flashing ? flash.get() : 1,
       borderColor: flashing ? colors.record : color,
     };
