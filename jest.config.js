@@ -21,6 +21,7 @@ function phone(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

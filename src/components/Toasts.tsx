@@ -3,7 +3,7 @@ import { Toast, type ToastT } from '@tamagui/toast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, tints } from '../constants/theme';
+import { spacing, tints, TOUCH } from '../constants/theme';
 import { createAnimations } from '../services/toastAnimations';
 import { Notice } from './Notice';
 
@@ -34,7 +34,8 @@ export function Toasts(): ReactNode {
           portalToRoot={false}
           label={t('common.messages')}
           offset={{
-            top: spacing.edge,
+            // Below a screen's back button, which it would cover for seconds.
+            top: TOUCH + 2 * spacing.gap,
             left: insets.left + spacing.edge,
             right: insets.right + spacing.edge,
           }}
