@@ -88,4 +88,4 @@ export const useIsPro = (): boolean => useEntitlement(entitlement => entitlement
 
 export const currentAllowance = (): Allowance => (isPro() ? PRO : FREE);
 
-export const useAllowance = (): Allowance => (useIsPro() ? PRO : FREE);
+export const useAllowance = (): Allowance => useEntitlement(currentAllowance);
